@@ -1,0 +1,23 @@
+import { focusManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { socket } from '../services/socket';
+import { useOnline } from './useOnline';
+
+/** Keeps the socket open. Connect, reconnect and resume all end in the same catch-up. */
+export function useLiveConnection() {
+  const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
+  const isOnline = useOnline();
+
+  useEffect(() => {
+    if (isRestoring || !isOnline) return;
+    const stopCatchUp = socket.onReady(() => queryClient.invalidateQueries());
+    const stopResume = focusManager.subscribe((isFocused) => isFocused && socket.reconnect());
+    socket.start();
+    return () => {
+      stopCatchUp();
+      stopResume();
+      socket.stop();
+    };
+  }, [queryClient, isRestoring, isOnline]);
+}

@@ -1,0 +1,41 @@
+import { DAY_MS } from '@local-chess/domain';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { playerStorage } from './deviceStore';
+
+const KEPT_MS = 7 * DAY_MS;
+// Raise this when a persisted reply changes shape, so that older copies are dropped.
+const CACHE_VERSION = '1';
+
+const isRefusal = (error) => error?.status >= 400 && error.status < 500;
+
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 30_000,
+        gcTime: KEPT_MS,
+        retry: (failures, error) => failures < 2 && !isRefusal(error),
+      },
+      // A save fails in front of the player, and is never queued to happen by surprise later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+// A failed refetch keeps the last good copy, unless the server said that it is gone.
+const isKept = ({ meta, state }) =>
+  Boolean(meta?.persist) && state.data !== undefined && state.error?.status !== 404;
+
+/** Saves the queries marked `meta: {persist: true}` on the device, for this player only. */
+export const persistOptionsFor = (userId) => ({
+  persister: createAsyncStoragePersister({
+    storage: playerStorage(userId),
+    key: 'queries',
+    throttleTime: 250,
+    retry: removeOldestQuery,
+  }),
+  maxAge: KEPT_MS,
+  buster: CACHE_VERSION,
+  dehydrateOptions: { shouldDehydrateQuery: isKept, shouldDehydrateMutation: () => false },
+});

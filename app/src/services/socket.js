@@ -1,0 +1,11 @@
+import { currentAccessToken, onTokenRenewed, renewAccessToken } from './auth/tokens';
+import { serverUrl } from './serverAddress';
+import { createSocketClient } from './socketClient';
+
+export const socket = createSocketClient({
+  openSocket: () => new WebSocket(`${serverUrl().replace(/^http/, 'ws')}/ws`),
+  getToken: currentAccessToken,
+  renewToken: renewAccessToken,
+});
+
+onTokenRenewed(socket.presentToken);

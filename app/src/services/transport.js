@@ -1,0 +1,35 @@
+import { create, isAxiosError, isCancel } from 'axios';
+import { connectionWords } from '../constants/connectionWords';
+import { recheckConnectivity } from './connectivity';
+import { serverUrl } from './serverAddress';
+
+const TIMEOUT_MS = 15_000;
+
+/** The one shape in which every call fails. It holds no request, so no token can leak from it. */
+export class ApiError extends Error {
+  constructor({ code, message, fields = {}, status = 0 }) {
+    super(message);
+    Object.assign(this, { name: 'ApiError', code, fields, status });
+  }
+}
+
+export function toApiError(error) {
+  if (!isAxiosError(error) || isCancel(error)) return error;
+  if (!error.response) {
+    recheckConnectivity();
+    return new ApiError({ code: 'offline', message: connectionWords.offline });
+  }
+  const { status, data } = error.response;
+  return new ApiError({ code: 'failed', message: connectionWords.failed, ...data?.error, status });
+}
+
+/** An axios client aimed at our server. */
+export function createClient() {
+  const client = create({ timeout: TIMEOUT_MS });
+  client.interceptors.request.use((request) => ({ ...request, baseURL: serverUrl() }));
+  return client;
+}
+
+/** For the routes that take no access token, where a 401 is an answer and not a stale token. */
+export const publicHttp = createClient();
+publicHttp.interceptors.response.use(null, (error) => Promise.reject(toApiError(error)));
