@@ -1,0 +1,80 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, useTheme } from '../../theme';
+import TitleBar from './TitleBar';
+
+/**
+ * The frame of every route. `back` is true or a handler. With `scroll` the children are padded
+ * and spaced in a ScrollView; without it they fill the screen. `header` stays under the title and
+ * `footer` above the keyboard.
+ */
+export default function Screen({
+  title,
+  back,
+  actions,
+  header,
+  scroll = false,
+  scrollRef,
+  refreshControl,
+  footer,
+  contentStyle,
+  children,
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = isAboveTabs ? 0 : insets.bottom;
+  const hasBar = Boolean(title || back || actions);
+  const chrome = { backgroundColor: colors.card, borderColor: colors.border };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[
+        styles.fill,
+        { backgroundColor: colors.page, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[hasBar && [styles.top, chrome], { paddingTop: insets.top }]}>
+        {hasBar ? <TitleBar title={title} back={back} actions={actions} /> : null}
+        {header}
+      </View>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: space.xxl + (footer ? 0 : bottom) },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, !footer && { paddingBottom: bottom }, contentStyle]}>
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, chrome, { paddingBottom: space.md + bottom }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  top: { borderBottomWidth: StyleSheet.hairlineWidth },
+  content: { flexGrow: 1, padding: space.lg, gap: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});
