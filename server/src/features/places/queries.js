@@ -1,0 +1,81 @@
+import { cellOf, cellsAround, RADIUS_KM } from '@local-chess/domain';
+import { venueKey } from './ranking.js';
+
+const PLACE_COLUMNS = ['id', 'name', 'address', 'lat', 'lng', 'cityName', 'timeZone'];
+const MAX_CANDIDATES = 500;
+const MIN_KM_PER_DEGREE = 111;
+
+/** Only the fields of a Place, so that a pin's author never travels with it. */
+export const toPlace = (row) =>
+  Object.fromEntries(PLACE_COLUMNS.map((column) => [column, row[column]]));
+
+// A deleted account leaves its pins with no author.
+const isStanding = (eb, table) =>
+  eb.and([eb(`${table}.authorId`, 'is not', null), eb(`${table}.isWithdrawn`, '=', 0)]);
+
+// A pin may be a home, so it is public only while a second host's own pin marks the same spot.
+const isShared = (eb) =>
+  eb.and([
+    isStanding(eb, 'places'),
+    eb.exists(
+      eb
+        .selectFrom('places as other')
+        .select('other.id')
+        .whereRef('other.spotId', '=', 'places.spotId')
+        .whereRef('other.authorId', '<>', 'places.authorId')
+        .where((inner) => isStanding(inner, 'other')),
+    ),
+  ]);
+
+const isUsableBy = (userId) => (eb) =>
+  eb.or([eb('source', '<>', 'pin'), eb('authorId', '=', userId), isShared(eb)]);
+
+const isAround = (point, radiusKm) => (eb) =>
+  eb.and([
+    eb('cell', 'in', cellsAround(point, radiusKm)),
+    eb('lat', '>=', point.lat - radiusKm / MIN_KM_PER_DEGREE),
+    eb('lat', '<=', point.lat + radiusKm / MIN_KM_PER_DEGREE),
+  ]);
+
+const standingPins = (db) =>
+  db
+    .selectFrom('places')
+    .select([...PLACE_COLUMNS, 'searchKey', 'authorId', 'spotId'])
+    .where((eb) => isStanding(eb, 'places'));
+
+export const findUsablePlace = (db, userId, id) =>
+  db
+    .selectFrom('places')
+    .select(PLACE_COLUMNS)
+    .where('id', '=', id)
+    .where(isUsableBy(userId))
+    .executeTakeFirst();
+
+/** The pins that search may show a player. `words` come from a search key, so hold no wildcards. */
+export const findOfferedPins = (db, userId, { words, near }) =>
+  standingPins(db)
+    .where(isUsableBy(userId))
+    .where((eb) => eb.and(words.map((word) => eb('searchKey', 'like', `%${word}%`))))
+    .$if(Boolean(near), (query) => query.where(isAround(near, RADIUS_KM)))
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_CANDIDATES)
+    .execute();
+
+export const findPinsAround = (db, point, radiusKm) =>
+  standingPins(db).where(isAround(point, radiusKm)).orderBy('createdAt').execute();
+
+/** Two hosts may be first to use a bundled venue at once, so an existing id is left alone. */
+export const insertPlace = (db, place) =>
+  db
+    .insertInto('places')
+    .values({ ...place, cell: cellOf(place), searchKey: venueKey(place) })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+
+export const withdrawPin = (db, id) =>
+  db
+    .updateTable('places')
+    .set({ isWithdrawn: 1 })
+    .where('id', '=', id)
+    .where('source', '=', 'pin')
+    .execute();
