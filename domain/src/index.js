@@ -11,3 +11,4 @@ export * from './schemas/account.js';
 export * from './schemas/events.js';
 export * from './schemas/fields.js';
 export * from './schemas/frames.js';
+export * from './schemas/reports.js';

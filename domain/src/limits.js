@@ -15,6 +15,7 @@ export const LENGTHS = {
   note: { min: 0, max: 200 },
   message: { min: 1, max: 1000 },
   query: { min: 0, max: 100 },
+  reportReason: { min: 1, max: 1000 },
 };
 
 export const MIN_LEAD_MINUTES = 15;
@@ -46,6 +47,7 @@ export const QUOTAS = {
   newThreads: { max: 20, windowMs: DAY_MS },
   friendRequests: { max: 50, windowMs: DAY_MS },
   posts: { max: 30, windowMs: DAY_MS },
+  reports: { max: 50, windowMs: DAY_MS },
   nearbyNotices: { max: 3, windowMs: DAY_MS },
 };
 

@@ -1,0 +1,56 @@
+import path from 'node:path';
+import { commaList, email, fromQuery as setting } from '@local-chess/domain';
+import { z } from 'zod';
+
+const address = (protocol, example) =>
+  setting(z.url({ protocol, error: `must look like ${example}` }).optional());
+
+const settings = z.object({
+  port: z.coerce.number('must be a number').int().min(0).max(65535).default(3000),
+  host: z.string().default('127.0.0.1'),
+  data: z.string().default('data'),
+  standIn: z.boolean().default(false),
+  isDemo: z.boolean().default(false),
+  DATABASE_URL: setting(
+    z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user@host/name')
+      .optional(),
+  ),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
+  MAIL_FROM: setting(z.string().default('Local Chess <local-chess@localhost>')),
+  PUBLIC_URL: address(/^https?$/, 'https://chess.example.org'),
+  MAPBOX_TOKEN: setting(
+    z.string().startsWith('pk.', 'must be a public token, starting with pk.').optional(),
+  ),
+  MODERATOR_EMAILS: commaList(email),
+  TRUSTED_PROXIES: commaList(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+});
+
+const LOOPBACK = ['127.0.0.1', '::1', 'localhost'];
+
+/** Every setting, from the command's flags and the environment. A bad one throws one line. */
+export function readConfig(flags, env) {
+  const { data: given, error } = settings.safeParse({ ...env, ...flags });
+  if (error) {
+    const [{ path: names, message }] = error.issues;
+    throw new Error(`Bad setting ${names[0]}: ${message}`);
+  }
+  if (given.standIn && !LOOPBACK.includes(given.host)) {
+    throw new Error('--stand-in lets anyone sign in as anyone, so it listens on loopback only.');
+  }
+  return {
+    port: given.port,
+    host: given.host,
+    dataDir: path.resolve(given.data),
+    standIn: given.standIn,
+    isDemo: given.isDemo,
+    databaseUrl: given.DATABASE_URL,
+    smtpUrl: given.SMTP_URL,
+    mailFrom: given.MAIL_FROM,
+    publicUrl: given.PUBLIC_URL?.replace(/\/+$/, ''),
+    mapboxToken: given.MAPBOX_TOKEN,
+    moderatorEmails: given.MODERATOR_EMAILS ?? [],
+    trustedProxies: given.TRUSTED_PROXIES,
+  };
+}

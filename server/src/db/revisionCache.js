@@ -1,0 +1,31 @@
+import { LRUCache } from 'lru-cache';
+import { chunks } from './batched.js';
+
+/**
+ * Keeps what `load(executor, ids) -> Map` builds for as long as the row's revision stands. The
+ * caller reads revisions from the database each time, so no process can serve a stale value.
+ */
+export function revisionCache({ load, maxSize, sizeOf }) {
+  const kept = new LRUCache({ maxSize, sizeCalculation: ({ value }) => 1 + sizeOf(value) });
+
+  return async (executor, rows) => {
+    const found = new Map();
+    const stale = [];
+    for (const row of rows) {
+      const entry = kept.get(row.id);
+      if (entry?.revision === row.revision) found.set(row.id, entry.value);
+      else stale.push(row);
+    }
+    for (const some of chunks(stale)) {
+      const loaded = await load(
+        executor,
+        some.map(({ id }) => id),
+      );
+      for (const { id, revision } of some.filter((row) => loaded.has(row.id))) {
+        kept.set(id, { revision, value: loaded.get(id) });
+        found.set(id, loaded.get(id));
+      }
+    }
+    return found;
+  };
+}

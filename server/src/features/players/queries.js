@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { pageOf } from '../../paging.js';
+import { isNotBlocked } from '../../visibility/index.js';
+
+const usersWith = (db, ids) => db.selectFrom('users').selectAll().where('id', 'in', ids);
+
+export const usersById = (db, ids) =>
+  ids.length
+    ? usersWith(db, ids).where('displayName', 'is not', null).orderBy('searchName').execute()
+    : [];
+
+/** Always in the order of ids, and before any event, so that transactions cannot deadlock. */
+export const lockUsers = (tx, ids) =>
+  ids.length ? usersWith(tx, ids).orderBy('id').forNoKeyUpdate().execute() : [];
+
+export const updateUser = (tx, id, changes) =>
+  tx.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+
+export function searchCity(db, user, { text, skill, after, limit }) {
+  const pattern = `%${text.replace(/[!%_]/g, '!$&')}%`;
+  const query = db
+    .selectFrom('users')
+    .selectAll()
+    .where('cityId', '=', user.cityId)
+    .where(sql`"searchName" like ${pattern} escape '!'`)
+    .where('id', '!=', user.id)
+    .where(isNotBlocked(user.id, 'users.id'))
+    .$if(Boolean(skill), (rest) => rest.where('skillLevel', '=', skill));
+  return pageOf(query, ['searchName', 'id'], { after, limit });
+}
+
+export const usersInCell = (db, cell, afterId, limit) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'cityLat as lat', 'cityLng as lng'])
+    .where('cityCell', '=', cell)
+    .where('id', '>', afterId)
+    .orderBy('id')
+    .limit(limit)
+    .execute();

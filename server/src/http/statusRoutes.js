@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { route } from './routes.js';
+
+const publicSettings = z.object({
+  mapboxToken: z.string().nullable(),
+  publicUrl: z.string().nullable(),
+  codeDelivery: z.enum(['email', 'terminal', 'stand-in']),
+  canSendMail: z.boolean(),
+  isDemo: z.boolean(),
+});
+
+export default function statusRoutes(app, { config, mailer }) {
+  route(
+    app,
+    'GET /health',
+    { summary: 'Whether the server is ready', gives: z.object({ ok: z.boolean() }) },
+    () => ({ ok: true }),
+  );
+  route(
+    app,
+    'GET /config',
+    { summary: "The app's public settings", gives: publicSettings },
+    () => ({
+      mapboxToken: config.mapboxToken ?? null,
+      publicUrl: config.publicUrl ?? null,
+      codeDelivery: config.standIn ? 'stand-in' : mailer ? 'email' : 'terminal',
+      canSendMail: Boolean(mailer),
+      isDemo: config.isDemo,
+    }),
+  );
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+}

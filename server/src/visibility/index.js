@@ -1,0 +1,97 @@
+import { revisionCache } from '../db/revisionCache.js';
+import { sql } from 'kysely';
+
+// Who may see whom. Lists that are paged in SQL use `isNotBlocked`; everything that is shown
+// passes through a viewer, which holds one player's friends and blocks.
+
+/** SQL condition: no block stands, either way, between the viewer and the player in `column`. */
+export const isNotBlocked = (
+  viewerId,
+  column,
+) => sql`(${sql.ref(column)} is null or ${sql.ref(column)} not in (
+  select "blockedId" from blocks where "blockerId" = ${viewerId}
+  union all select "blockerId" from blocks where "blockedId" = ${viewerId}))`;
+
+async function loadCircles(executor, ids) {
+  const ties = (table, mine, theirs, tie) =>
+    executor
+      .selectFrom(table)
+      .select([`${mine} as id`, `${theirs} as otherId`, tie.as('tie')])
+      .where(mine, 'in', ids);
+  const friendships = (mine, theirs, pending) =>
+    ties(
+      'friendships',
+      mine,
+      theirs,
+      sql`case state when 'accepted' then 'friends' else ${sql.lit(pending)} end`,
+    ).where('state', '!=', 'declined');
+
+  const rows = await friendships('requesterId', 'addresseeId', 'outgoing')
+    .unionAll(friendships('addresseeId', 'requesterId', 'incoming'))
+    .unionAll(ties('blocks', 'blockerId', 'blockedId', sql.lit('blocked')))
+    .unionAll(ties('blocks', 'blockedId', 'blockerId', sql.lit('blocked')))
+    .execute();
+
+  const circles = new Map(ids.map((id) => [id, new Map()]));
+  for (const { id, otherId, tie } of rows) circles.get(id).set(otherId, tie);
+  return circles;
+}
+
+class Viewer {
+  constructor(user, circle) {
+    this.id = user.id;
+    this.user = user;
+    this.circle = circle;
+  }
+
+  relationship = (userId) => (userId === this.id ? 'self' : (this.circle.get(userId) ?? 'none'));
+  isFriend = (userId) => this.circle.get(userId) === 'friends';
+  seesPlayer = (userId) => this.circle.get(userId) !== 'blocked';
+  seesEvent = (event) => !event.isHidden && this.seesPlayer(event.hostId);
+
+  idsOf = (relationship) =>
+    [...this.circle].filter(([, tie]) => tie === relationship).map(([id]) => id);
+
+  seesRsvp(attendee, event) {
+    if (!this.seesPlayer(attendee.id)) return false;
+    if (attendee.whoSeesRsvps === 'everyone' || this.isFriend(attendee.id)) return true;
+    return attendee.id === this.id || event.hostId === this.id;
+  }
+
+  /** All that this viewer may be told about a player. */
+  asPlayer({ id, displayName, cityName, skillLevel }) {
+    const relationship = this.seesPlayer(id) ? this.relationship(id) : 'none';
+    return { id, displayName, cityName, skillLevel, isFriend: this.isFriend(id), relationship };
+  }
+
+  /** This viewer as another player sees them. */
+  shownTo(userId) {
+    const tie = this.relationship(userId);
+    const relationship = { outgoing: 'incoming', incoming: 'outgoing' }[tie] ?? tie;
+    return { ...this.asPlayer(this.user), isFriend: tie === 'friends', relationship };
+  }
+}
+
+export function createVisibility() {
+  const circlesOf = revisionCache({
+    load: loadCircles,
+    maxSize: 500_000,
+    sizeOf: (ties) => ties.size,
+  });
+
+  return {
+    /** A viewer for each user row, by id. Call it before the transaction changes any tie. */
+    async viewers(executor, users) {
+      const revisions = users.map(({ id, circleRevision }) => ({ id, revision: circleRevision }));
+      const circles = await circlesOf(executor, revisions);
+      return new Map(users.map((user) => [user.id, new Viewer(user, circles.get(user.id))]));
+    },
+    /** Must follow every change to a friendship or a block, in the same transaction. */
+    tiesChanged: (tx, userIds) =>
+      tx
+        .updateTable('users')
+        .set((eb) => ({ circleRevision: eb('circleRevision', '+', 1) }))
+        .where('id', 'in', userIds)
+        .execute(),
+  };
+}
