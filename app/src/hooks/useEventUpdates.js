@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { socket } from '../services/socket';
+import { syncReminders } from '../services/syncReminders';
+import { eventKey } from './useEvent';
+import { useFrame } from './useFrame';
+import { MY_EVENTS_KEY } from './useMyEvents';
+
+/** Keeps cached events and the phone's reminders up with the server. Mount it once. */
+export function useEventUpdates() {
+  const queryClient = useQueryClient();
+
+  useFrame('event:changed', ({ eventId }) => {
+    queryClient.invalidateQueries({ queryKey: eventKey(eventId) });
+    queryClient.invalidateQueries({ queryKey: MY_EVENTS_KEY });
+    // A move or cancellation can also reorder or leave the nearby list and the pins.
+    queryClient.invalidateQueries({
+      queryKey: ['events'],
+      predicate: ({ queryKey: [, kind], state }) =>
+        kind !== 'mine' && kind !== 'detail' && holdsEvent(state.data, eventId),
+    });
+    syncReminders(eventId);
+  });
+
+  useEffect(() => {
+    syncReminders();
+    return socket.onReady(() => syncReminders());
+  }, []);
+}
+
+const holdsEvent = (cached, eventId) =>
+  (cached?.pins ?? cached?.pages?.flatMap((page) => page.events) ?? []).some(
+    ({ id }) => id === eventId,
+  );

@@ -1,0 +1,76 @@
+import { isOpenState, stateNow } from '@local-chess/domain';
+import IconButton from '../../components/common/IconButton';
+import QueryView from '../../components/common/QueryView';
+import Screen from '../../components/common/Screen';
+import StatusView from '../../components/common/StatusView';
+import AttendeeList from '../../components/events/AttendeeList';
+import BoardsSection from '../../components/events/BoardsSection';
+import EventActions from '../../components/events/EventActions';
+import EventDescription from '../../components/events/EventDescription';
+import EventNotices from '../../components/events/EventNotices';
+import EventSummary from '../../components/events/EventSummary';
+import MyRsvpSection from '../../components/events/MyRsvpSection';
+import RsvpFooter from '../../components/events/RsvpFooter';
+import VenueSection from '../../components/events/VenueSection';
+import HostPanel from '../../components/hosting/HostPanel';
+import OfflineBar from '../../components/places/OfflineBar';
+import { TYPES } from '../../constants/chess';
+import { eventWords } from '../../constants/eventWords';
+import { useEvent, useWatchEvent } from '../../hooks/useEvent';
+import { useEventActions } from '../../hooks/useEventActions';
+import { useNow } from '../../hooks/useNow';
+
+const words = eventWords.detail;
+
+function LoadedEvent({ event, updatedAt }) {
+  const actions = useEventActions(event);
+  const isOpen = isOpenState(stateNow(event, useNow()));
+  return (
+    <Screen
+      back
+      scroll
+      title={TYPES[event.type].label}
+      actions={
+        <IconButton
+          icon="share-social-outline"
+          label={eventWords.actions.share}
+          onPress={actions.share}
+        />
+      }
+      header={<OfflineBar updatedAt={updatedAt} />}
+      footer={<RsvpFooter event={event} />}
+    >
+      <EventNotices event={event} />
+      <EventSummary event={event} />
+      {event.isHost ? <HostPanel event={event} /> : null}
+      {isOpen && event.isGoing && event.myRsvp ? <MyRsvpSection event={event} /> : null}
+      <EventDescription text={event.description} />
+      <VenueSection place={event.place} onDirections={actions.showDirections} />
+      <AttendeeList event={event} />
+      {isOpen ? <BoardsSection event={event} /> : null}
+      <EventActions event={event} actions={actions} />
+    </Screen>
+  );
+}
+
+export default function EventScreen({ route }) {
+  const { id } = route.params;
+  const query = useEvent(id);
+  useWatchEvent(id);
+  // A link with a mangled id is refused as invalid.
+  const isGone =
+    ['not_found', 'invalid'].includes(query.error?.code) || query.data?.state === 'hidden';
+
+  if (query.data && !isGone) {
+    return <LoadedEvent key={id} event={query.data} updatedAt={query.dataUpdatedAt} />;
+  }
+  return (
+    <Screen back title={words.title}>
+      {isGone ? (
+        <StatusView icon="eye-off-outline" title={words.gone} hint={words.goneHint} />
+      ) : (
+        <QueryView query={query}>{() => null}</QueryView>
+      )}
+    </Screen>
+  );
+}
