@@ -1,0 +1,1 @@
+export { bannerPresenter as presenter } from './bannerPresenter';

@@ -1,0 +1,57 @@
+import { activityWords as words } from '../constants/activityWords';
+import { NOTICE_LOOKS } from '../constants/notices';
+import { formatClock, formatDay, formatLocal } from './eventTime';
+
+function kindOf({ type, detail }) {
+  const kind = type === 'eventChange' ? detail?.change : type;
+  // A newer server may send kinds that this build has never heard of.
+  return kind in NOTICE_LOOKS ? kind : 'unknown';
+}
+
+/** Both sides of a move. The place and the zone are named only when they changed. */
+function moveOf({ from, to }) {
+  if (!from || !to) return null;
+  const hasNewPlace = from.placeName !== to.placeName;
+  const side = ({ startLocal, endLocal, zoneName, placeName }) => {
+    const isSameDay = endLocal && formatDay(endLocal) === formatDay(startLocal);
+    const end = endLocal && (isSameDay ? formatClock(endLocal) : formatLocal(endLocal));
+    const span = [formatLocal(startLocal), end].filter(Boolean).join(' – ');
+    const time = from.zoneName === to.zoneName ? span : `${span} ${zoneName}`;
+    return hasNewPlace ? `${time} · ${placeName}` : time;
+  };
+  const move = { was: side(from), now: side(to) };
+  // A pin can move while its name and the time stay, which leaves nothing to compare in words.
+  return move.was === move.now ? null : move;
+}
+
+/** A notice as `{icon, tone, headline, move, quote}`, for the Activity list and for alerts. */
+export function describeNotice(notice) {
+  const kind = kindOf(notice);
+  const detail = notice.detail ?? {};
+  const name = notice.actor?.displayName;
+  return {
+    ...NOTICE_LOOKS[kind],
+    headline: words.notices[kind]({
+      who: name ?? words.someone,
+      host: name ?? words.theHost,
+      title: detail.title || words.someEvent,
+    }),
+    move: kind === 'moved' ? moveOf(detail) : null,
+    quote: detail.text ? words.quote(detail.text) : null,
+  };
+}
+
+/** The title and body of the alert for a notice. */
+export function alertFor(notice) {
+  const { icon, headline, move, quote } = describeNotice(notice);
+  return { icon, title: headline, body: move ? words.change(move.was, move.now) : quote };
+}
+
+/** The little that a tap needs, so that no more than this is left with the system. */
+export const tapDataOf = ({ type, eventId, actor }) => ({ type, eventId, playerId: actor?.id });
+
+/** The route that a tap opens, as arguments for `navigate`, or null when there is none. */
+export function destinationOf({ eventId, playerId }) {
+  if (eventId) return ['Event', { id: eventId }];
+  return playerId ? ['Player', { id: playerId }] : null;
+}
