@@ -1,0 +1,3 @@
+import 'mapbox-gl/dist/mapbox-gl.css';
+
+export { default } from 'mapbox-gl';
