@@ -1,0 +1,50 @@
+import { isUnderWay } from '@local-chess/domain';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { findWords } from '../../constants/findWords';
+import { space } from '../../theme';
+import { dayHeading } from '../../utils/eventTime';
+import AppText from '../common/AppText';
+import PagedList from '../common/PagedList';
+import StatusView from '../common/StatusView';
+import EventCard from '../events/EventCard';
+import { POST_BUTTON_SIZE } from './PostButton';
+
+function withHeadings(events, now) {
+  const rows = [];
+  let current;
+  for (const event of events) {
+    const heading = isUnderWay(event, now) ? findWords.onNow : dayHeading(event, now);
+    if (heading !== current) rows.push({ id: `before-${event.id}`, heading });
+    current = heading;
+    rows.push({ id: event.id, event });
+  }
+  return rows;
+}
+
+const renderRow = ({ item: { heading, event } }) =>
+  event ? (
+    <EventCard event={event} />
+  ) : (
+    <AppText role="heading" aria-level={2} variant="heading">
+      {heading}
+    </AppText>
+  );
+
+/** Events in start order, under a heading for each day. */
+export default function EventDayList({ query, events, now, empty }) {
+  const rows = useMemo(() => withHeadings(events, now), [events, now]);
+  return (
+    <PagedList
+      query={query}
+      items={rows}
+      renderItem={renderRow}
+      initialNumToRender={6}
+      windowSize={7}
+      empty={<StatusView icon="location-outline" {...empty} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: POST_BUTTON_SIZE + 2 * space.xl } });

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../../components/common/Banner';
+import Screen from '../../components/common/Screen';
+import NextEventBar from '../../components/events/NextEventBar';
+import AreaSheet from '../../components/find/AreaSheet';
+import EventDayList from '../../components/find/EventDayList';
+import FilterChips from '../../components/find/FilterChips';
+import FindHeader from '../../components/find/FindHeader';
+import MapStatus from '../../components/find/MapStatus';
+import PostButton from '../../components/find/PostButton';
+import EventsMap from '../../components/map/EventsMap';
+import OfflineBar from '../../components/places/OfflineBar';
+import { findWords } from '../../constants/findWords';
+import { useMe } from '../../hooks/useAccount';
+import { useFindView } from '../../hooks/useFindView';
+import { useNearbyEvents, useNearbyPins, useNearbyRefresh } from '../../hooks/useNearbyEvents';
+import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useOnline';
+import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import { hasFilters, useFilters } from '../../stores/filters';
+import { toast } from '../../stores/overlays';
+import { space } from '../../theme';
+
+function usePostingBar() {
+  const isOnline = useOnline();
+  const isSuspended = useMe().data?.status === 'suspended';
+  if (!isOnline) return findWords.postOffline;
+  return isSuspended ? findWords.postSuspended : null;
+}
+
+export default function FindScreen({ navigation }) {
+  const now = useNow();
+  const area = useSearchOrigin();
+  const { origin } = area;
+  const { filters, clearFilters } = useFilters();
+  const map = useNearbyPins(origin, filters, now);
+  const list = useNearbyEvents(origin, filters, now);
+  useNearbyRefresh();
+
+  const [view, setView] = useFindView();
+  const [isChoosingArea, setChoosingArea] = useState(false);
+  const [size, setSize] = useState(null);
+  const postingBar = usePostingBar();
+
+  const post = () => (postingBar ? toast(postingBar) : navigation.navigate('PostMeetup'));
+  const empty =
+    hasFilters(filters) && map.total > 0
+      ? {
+          hint: findWords.hiddenByFilters(map.total),
+          actionLabel: findWords.clearFilters,
+          onAction: clearFilters,
+        }
+      : { hint: findWords.emptyHint, actionLabel: findWords.emptyAction, onAction: post };
+  empty.title = findWords.empty;
+
+  const count = map.query.data ? findWords.within(map.pins.length) : findWords.reach;
+  const isMap = view === 'map';
+
+  return (
+    <Screen
+      header={
+        <>
+          <FindHeader
+            origin={origin}
+            summary={area.isLocating ? findWords.locating : count}
+            view={view}
+            onChangeArea={() => setChoosingArea(true)}
+            onChangeView={setView}
+          />
+          <FilterChips now={now} />
+        </>
+      }
+    >
+      <OfflineBar updatedAt={(isMap ? map : list).query.dataUpdatedAt} />
+      {area.isExplaining ? (
+        <Banner
+          message={findWords.locationExplained(origin.name)}
+          onDismiss={area.dismissExplanation}
+          style={styles.notice}
+        />
+      ) : null}
+      <View
+        style={styles.results}
+        onLayout={({ nativeEvent: { layout } }) => layout.width && setSize(layout)}
+      >
+        {isMap && size ? (
+          <EventsMap
+            origin={origin}
+            pins={map.pins}
+            framing={`${origin.lat},${origin.lng},${map.total > 0}`}
+            size={size}
+            now={now}
+            onOpen={({ id }) => navigation.navigate('Event', { id })}
+            onLocate={area.locate}
+          />
+        ) : null}
+        {view === 'list' ? <EventDayList {...list} now={now} empty={empty} /> : null}
+        <View style={styles.floating}>
+          {isMap && map.pins.length === 0 ? <MapStatus query={map.query} empty={empty} /> : null}
+          <PostButton isBarred={Boolean(postingBar)} onPress={post} />
+        </View>
+      </View>
+      <NextEventBar />
+      {isChoosingArea ? <AreaSheet area={area} onClose={() => setChoosingArea(false)} /> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+  notice: { borderRadius: 0 },
+  floating: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.xxl + space.xs,
+    alignItems: 'flex-end',
+    gap: space.md,
+    pointerEvents: 'box-none',
+  },
+});
