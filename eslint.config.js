@@ -29,9 +29,10 @@ const featureZones = features.map((feature) => ({
     feature,
     ...features
       .filter((other) => floorOf(other) < floorOf(feature))
-      .map((other) => `${other}/service.js`),
+      .flatMap((other) => [`${other}/service.js`, `${other}/shapes.js`]),
   ],
-  message: 'A feature calls another only through its service, and only on a lower floor.',
+  message:
+    'A feature calls another only through its service and shapes, and only on a lower floor.',
 }));
 
 const inApp = (...folders) => folders.map((folder) => `app/src/${folder}`);
