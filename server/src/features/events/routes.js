@@ -15,7 +15,7 @@ import { Refusal } from '../../errors.js';
 import { action, route } from '../../http/routes.js';
 import { topics } from '../../realtime/bus.js';
 import { idParams, nextCursor, place } from '../../shapes.js';
-import { event, eventDetail, eventInFull, nearbyEvent, pin } from './shapes.js';
+import { event, eventDetail, eventInFull, nearbyEvent, pin } from '../../eventShapes.js';
 
 const pageOf = (shape) => z.object({ events: z.array(shape), nextCursor });
 

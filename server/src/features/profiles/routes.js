@@ -2,7 +2,7 @@ import { fromQuery, pageQuery, profileChanges, searchText, skillLevel } from '@l
 import { z } from 'zod';
 import { route } from '../../http/routes.js';
 import * as shapes from '../../shapes.js';
-import { event } from '../events/shapes.js';
+import { event } from '../../eventShapes.js';
 
 const profile = shapes.player.extend({
   hostedCount: z.int(),

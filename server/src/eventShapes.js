@@ -6,7 +6,7 @@ import {
   TIME_CONTROLS,
 } from '@local-chess/domain';
 import { z } from 'zod';
-import { isoInstant, place, player, players } from '../../shapes.js';
+import { isoInstant, place, player, players } from './shapes.js';
 
 const venueTime = z.string().describe("On the venue's clock, such as 2027-03-30T19:00");
 
