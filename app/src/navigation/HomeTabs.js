@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/common/Icon';
+import { shellWords } from '../constants/shellWords';
+import { usePush } from '../hooks/usePush';
+import FindScreen from '../screens/find/FindScreen';
+import { typography, useTheme } from '../theme';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = 60;
+
+function tabOptions(name, icon, requests = 0) {
+  const title = shellWords.tabs[name];
+  return {
+    title,
+    tabBarBadge: requests || undefined,
+    tabBarAccessibilityLabel: requests ? shellWords.tabWithRequests(title, requests) : title,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={26} color={color} />
+    ),
+  };
+}
+
+export default function HomeTabs() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // The tabs stay mounted under every other screen, so pushes are heard everywhere.
+  usePush();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.captionStrong,
+        tabBarBadgeStyle: { color: colors.onPrimary },
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen name="Map" component={FindScreen} options={tabOptions('Map', 'map')} />
+    </Tab.Navigator>
+  );
+}

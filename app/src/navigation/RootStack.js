@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { shellWords } from '../constants/shellWords';
+import { useLiveConnection } from '../hooks/useLiveConnection';
+import { useTheme } from '../theme';
+import HomeTabs from './HomeTabs';
+import { createLinking } from './linking';
+import { routes } from './routes';
+
+const Stack = createNativeStackNavigator();
+const DOCUMENT_TITLE = { formatter: () => shellWords.appName };
+
+function navigationTheme({ colors, dark }) {
+  const base = dark ? DarkTheme : DefaultTheme;
+  const { primary, page, card, text, border } = colors;
+  return {
+    ...base,
+    colors: { primary, background: page, card, text, border, notification: primary },
+  };
+}
+
+export default function RootStack() {
+  const appTheme = useTheme();
+  const theme = useMemo(() => navigationTheme(appTheme), [appTheme]);
+  const [linking] = useState(createLinking);
+  useLiveConnection();
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={HomeTabs} />
+        {routes.map(({ path: _path, ...screen }) => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

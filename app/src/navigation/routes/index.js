@@ -1,0 +1,5 @@
+import account from './account';
+import activity from './activity';
+
+/** Every screen above the tabs, as `{name, component, path}`. */
+export const routes = [...account, ...activity];
