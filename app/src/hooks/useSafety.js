@@ -1,0 +1,27 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { blockPlayer, fetchBlockedPlayers, sendReport, unblockPlayer } from '../services/safety';
+import { refreshPeople } from './useFriends';
+
+export function useBlockedPlayers() {
+  return useQuery({ queryKey: ['players', 'blocked'], queryFn: fetchBlockedPlayers });
+}
+
+export function useBlock() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: blockPlayer,
+    onSuccess: () => {
+      // A block reaches lists, events and the activity feed, so nothing cached is trusted.
+      queryClient.invalidateQueries();
+    },
+  });
+}
+
+export function useUnblock() {
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn: unblockPlayer, onSuccess: () => refreshPeople(queryClient) });
+}
+
+export function useReport() {
+  return useMutation({ mutationFn: sendReport });
+}
