@@ -1,8 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { eventWords } from '../constants/eventWords';
+import { askForPushPermission } from '../services/push';
+import { presenter } from '../services/push/presenter';
 import {
-  allowReminders,
   cancelReminder,
   canRemind,
   remindedEventIds,
@@ -14,6 +15,11 @@ import { reminderTime } from '../utils/plans';
 import { useNow } from './useNow';
 
 const REMINDERS_KEY = ['reminders'];
+
+async function allowReminders() {
+  await askForPushPermission();
+  return (await presenter.permission()) === 'granted';
+}
 
 /** The "Remind me" switch of one event. It works offline, as the phone keeps the schedule. */
 export function useReminder(event) {

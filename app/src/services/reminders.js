@@ -15,8 +15,6 @@ export async function remindedEventIds() {
     .map(({ identifier }) => identifier.slice(PREFIX.length));
 }
 
-export const allowReminders = async () => (await Notifications.requestPermissionsAsync()).granted;
-
 export const cancelReminder = (eventId) =>
   Notifications.cancelScheduledNotificationAsync(PREFIX + eventId);
 

@@ -14,6 +14,6 @@ async function follow(eventId) {
 
 /** Brings the phone's reminders, or one event's, in line with the server. */
 export async function syncReminders(onlyEventId) {
-  const ids = await remindedEventIds();
+  const ids = await remindedEventIds().catch(() => []);
   await Promise.all(ids.filter((id) => !onlyEventId || id === onlyEventId).map(follow));
 }

@@ -2,6 +2,7 @@ import { isUnderWay } from '@local-chess/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { eventWords } from '../../constants/eventWords';
+import { useEventUpdates } from '../../hooks/useEventUpdates';
 import { useNextEvent } from '../../hooks/useMyEvents';
 import { useNow } from '../../hooks/useNow';
 import { space, TOUCH_TARGET, useTheme } from '../../theme';
@@ -18,6 +19,7 @@ export default function NextEventBar({ style }) {
   const { colors } = useTheme();
   const now = useNow();
   const event = useNextEvent();
+  useEventUpdates();
   if (!event) return null;
   const when = isUnderWay(event, now) ? eventWords.status.onNow : formatStart(event, now);
   const line = [words.next, when, event.changedAt && eventWords.status.changed];

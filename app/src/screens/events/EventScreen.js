@@ -18,6 +18,7 @@ import { TYPES } from '../../constants/chess';
 import { eventWords } from '../../constants/eventWords';
 import { useEvent, useWatchEvent } from '../../hooks/useEvent';
 import { useEventActions } from '../../hooks/useEventActions';
+import { useEventUpdates } from '../../hooks/useEventUpdates';
 import { useNow } from '../../hooks/useNow';
 
 const words = eventWords.detail;
@@ -57,6 +58,7 @@ export default function EventScreen({ route }) {
   const { id } = route.params;
   const query = useEvent(id);
   useWatchEvent(id);
+  useEventUpdates();
   // A link with a mangled id is refused as invalid.
   const isGone =
     ['not_found', 'invalid'].includes(query.error?.code) || query.data?.state === 'hidden';
