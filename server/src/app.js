@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import credentialRoutes, { signInRoutes } from './features/auth/routes.js';
 import blockRoutes from './features/blocks/routes.js';
+import chatRoutes, { chatFrames } from './features/chat/routes.js';
 import eventRoutes, { eventFrames } from './features/events/routes.js';
 import friendRoutes from './features/friends/routes.js';
 import moderationRoutes from './features/moderation/routes.js';
@@ -28,6 +29,7 @@ const PLAYER_ROUTES = [
   notificationRoutes,
   friendRoutes,
   eventRoutes,
+  chatRoutes,
   profileRoutes,
   blockRoutes,
   moderationRoutes,
@@ -42,7 +44,10 @@ const logger = {
 
 async function signedInRoutes(app, services) {
   await limitRate(app, services, 'general');
-  socketRoute(app, { ...services, frameHandlers: eventFrames(services) });
+  socketRoute(app, {
+    ...services,
+    frameHandlers: { ...eventFrames(services), ...chatFrames(services) },
+  });
 
   await app.register(async (scope) => {
     scope.addHook('onRoute', ({ schema }) => (schema.security = [{ bearer: [] }]));

@@ -3,6 +3,7 @@ import { createJobs } from './db/jobs.js';
 import { createQuotas } from './db/quotas.js';
 import { createAuth } from './features/auth/service.js';
 import { createBlocks } from './features/blocks/service.js';
+import { createChat } from './features/chat/service.js';
 import { createEvents } from './features/events/service.js';
 import { createFriends } from './features/friends/service.js';
 import { createModeration } from './features/moderation/service.js';
@@ -25,6 +26,7 @@ const BUILDERS = {
   notifications: createNotifications,
   friends: createFriends,
   events: createEvents,
+  chat: createChat,
   profiles: createProfiles,
   blocks: createBlocks,
   moderation: createModeration,

@@ -10,15 +10,7 @@ const migrationFolder = fileURLToPath(new URL('migrations', import.meta.url));
 
 async function migrate(db) {
   const provider = new FileMigrationProvider({ fs, path, migrationFolder });
-  // In a transaction of its own, since Kysely opens none for SQLite and a crash would leave half.
-  const { error } = await db
-    .transaction()
-    .execute(async (tx) => {
-      const outcome = await new Migrator({ db: tx, provider }).migrateToLatest();
-      if (outcome.error) throw outcome.error;
-      return outcome;
-    })
-    .catch((failure) => ({ error: failure }));
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error?.message?.startsWith('corrupted migrations')) {
     throw new Error('This data was written by a newer release. Upgrade Local Chess to open it.');
   }

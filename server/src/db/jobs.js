@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '@local-chess/domain';
 
 const POLL_MS = 1000;
 const MAX_TRIES = 10;
-const EXPIRING_TABLES = ['signInCodes', 'sessions', 'quotaUses', 'requestCounts'];
+const EXPIRING_TABLES = ['signInCodes', 'sessions', 'quotaUses', 'requestCounts', 'threadViews'];
 
 /**
  * Work that follows a change without holding it up. A job is stored with its cause and leased

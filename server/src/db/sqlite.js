@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 /** SQLite runs one transaction at a time, so the row locks that PostgreSQL needs are left out. */
@@ -11,7 +11,18 @@ class LocklessCompiler extends SqliteQueryCompiler {
   }
 }
 
-class LocklessDialect extends SqliteDialect {
+/** SQLite can roll a schema change back, so a crash never leaves half a migration. */
+class AtomicMigrations extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  createAdapter() {
+    return new AtomicMigrations();
+  }
+
   createQueryCompiler() {
     return new LocklessCompiler();
   }
@@ -30,7 +41,7 @@ export function connectSqlite(dataDir) {
   }
   const statements = new LRUCache({ max: 500, memoMethod: (text) => file.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => file.close() };
-  const db = new Kysely({ dialect: new LocklessDialect({ database }) });
+  const db = new Kysely({ dialect: new Dialect({ database }) });
   let hear = () => {};
 
   return {

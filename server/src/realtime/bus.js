@@ -12,8 +12,8 @@ export async function createBus({ announce, listen, isListening }) {
 
   await listen({
     onHeard(announced) {
-      for (const { topic, frame, closeCode } of announced) {
-        for (const client of subscribers.get(topic) ?? []) {
+      for (const { to, frame, closeCode } of announced) {
+        for (const client of new Set(to.flatMap((topic) => [...(subscribers.get(topic) ?? [])]))) {
           if (frame) client.send(frame);
           else client.close(closeCode);
         }
@@ -29,8 +29,9 @@ export async function createBus({ announce, listen, isListening }) {
 
   return {
     isListening,
-    send: (tx, topic, frame) => announce(tx, { topic, frame }),
-    disconnect: (tx, topic) => announce(tx, { topic, closeCode: SOCKET_CLOSE.unauthorized }),
+    /** Sends to one topic or a list of them, once to each socket. */
+    send: (tx, to, frame) => announce(tx, { to: [to].flat(), frame }),
+    disconnect: (tx, topic) => announce(tx, { to: [topic], closeCode: SOCKET_CLOSE.unauthorized }),
     count: (topic) => subscribers.get(topic)?.size ?? 0,
     /** Returns the function that ends the subscription. */
     subscribe(topic, client) {

@@ -1,4 +1,5 @@
-import { HEARTBEAT_MS, SOCKET_CLOSE, clientFrame } from '@local-chess/domain';
+import { randomUUID } from 'node:crypto';
+import { HEARTBEAT_MS, SOCKET_CLOSE, clientFrame, id } from '@local-chess/domain';
 import { Refusal } from '../errors.js';
 import { topics } from './bus.js';
 
@@ -23,12 +24,20 @@ function serve(socket, { auth, bus, clock, frameHandlers, log }) {
   let token = null;
   let expiresAt = clock.now() + HEARTBEAT_MS;
   let isAlive = true;
+  let lease = null;
 
   const client = {
+    id: randomUUID(),
     close: (code) => socket.close(code),
     send(frame) {
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
       else socket.send(JSON.stringify(frame));
+    },
+    /** Keeps one `{renew, release}` for as long as the socket lives. Null gives it up. */
+    async hold(next) {
+      const previous = lease;
+      lease = next;
+      await (next ? next.renew() : previous?.release());
     },
     /** Puts a topic, or null for none, in the named slot. */
     follow(slot, topic) {
@@ -57,33 +66,36 @@ function serve(socket, { auth, bus, clock, frameHandlers, log }) {
     if (!token) return client.close(SOCKET_CLOSE.unauthorized);
     if (frame?.type === 'ping') return client.send({ type: 'pong' });
     const handle = frameHandlers[frame?.type];
-    if (!handle) return client.send({ type: 'error', error: 'invalid' });
+    if (!handle)
+      return client.send({ type: 'error', error: 'invalid', id: id.safeParse(raw?.id).data });
     return handle(await auth.authenticate(token), frame, client);
   }
 
   function fail(error) {
-    if (error instanceof Refusal) return client.close(SOCKET_CLOSE.unauthorized);
+    if (error.status === 401) return client.close(SOCKET_CLOSE.unauthorized);
+    if (error instanceof Refusal) return client.send({ type: 'error', error: 'not_allowed' });
     log.error({ err: error }, 'A frame failed');
     client.close(SOCKET_CLOSE.restarting);
   }
+
+  const enqueue = (step) => (queue = queue.then(step).catch(fail));
 
   const heartbeat = setInterval(() => {
     if (!isAlive) return socket.terminate();
     if (clock.now() >= expiresAt) return client.close(SOCKET_CLOSE.unauthorized);
     isAlive = false;
     socket.ping();
+    enqueue(() => lease?.renew());
   }, HEARTBEAT_MS);
 
   socket.on('pong', () => (isAlive = true));
   socket.on('message', (bytes) => {
     if (++waiting > MAX_WAITING_FRAMES) return client.close(SOCKET_CLOSE.tooMany);
-    queue = queue
-      .then(() => answer(readFrame(bytes)))
-      .catch(fail)
-      .finally(() => waiting--);
+    enqueue(() => answer(readFrame(bytes))).then(() => waiting--);
   });
   socket.on('close', () => {
     clearInterval(heartbeat);
+    enqueue(() => client.hold(null));
     for (const slot of subscriptions.keys()) client.follow(slot, null);
   });
 }

@@ -29,8 +29,7 @@ export function createAnnouncements(parts) {
 
   function changed(tx, event, userIds = []) {
     const frame = { type: 'event:changed', eventId: event.id };
-    for (const topic of [topics.event(event.id), ...userIds.map(topics.user)])
-      bus.send(tx, topic, frame);
+    bus.send(tx, [topics.event(event.id), ...userIds.map(topics.user)], frame);
   }
 
   jobs.handle('changeMail', async ({ userId, eventId, detail }) => {

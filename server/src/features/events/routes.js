@@ -11,7 +11,6 @@ import {
   rsvpDetails,
 } from '@local-chess/domain';
 import { z } from 'zod';
-import { Refusal } from '../../errors.js';
 import { action, route } from '../../http/routes.js';
 import { topics } from '../../realtime/bus.js';
 import { idParams, nextCursor, place } from '../../shapes.js';
@@ -154,12 +153,7 @@ export const eventFrames = ({ events, players }) => ({
   async 'event:watching'(user, { eventId }, client) {
     client.follow('event', null);
     if (!eventId) return;
-    try {
-      await events.one(await players.viewer(user), eventId);
-      client.follow('event', topics.event(eventId));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      client.send({ type: 'error', error: 'not_allowed' });
-    }
+    await events.one(await players.viewer(user), eventId);
+    client.follow('event', topics.event(eventId));
   },
 });

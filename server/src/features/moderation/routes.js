@@ -5,7 +5,7 @@ export default function moderationRoutes(app, { moderation }) {
   action(
     app,
     'POST /reports',
-    { summary: 'Report a player or an event', body: newReport },
+    { summary: 'Report a player, an event or a message', body: newReport },
     ({ user, body }) => moderation.report(user, body),
   );
 }

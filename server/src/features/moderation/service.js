@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { QUOTAS } from '@local-chess/domain';
 
-export function createModeration({ transact, clock, quotas, players, events }) {
-  const requireTarget = { user: players.requireVisible, event: events.one };
+export function createModeration({ transact, clock, quotas, players, events, chat }) {
+  const requireTarget = {
+    user: players.requireVisible,
+    event: events.one,
+    message: chat.requireReceived,
+  };
 
   return {
     async report(user, report) {

@@ -57,3 +57,9 @@ export const markRead = (tx, userId, readAt) =>
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
     .execute();
+
+export const deleteNotices = (tx, notices) =>
+  tx
+    .deleteFrom('notices')
+    .where((eb) => eb.or(notices.map(({ userId, onceKey }) => eb.and({ userId, onceKey }))))
+    .execute();

@@ -6,8 +6,6 @@ import { topics } from '../../realtime/bus.js';
 import { toIso } from '../../shapes.js';
 import * as queries from './queries.js';
 
-const ACTIVITY_CHANGED = { type: 'activity:changed' };
-
 const asNotice = (row, actor) => ({
   id: row.id,
   type: row.type,
@@ -19,6 +17,8 @@ const asNotice = (row, actor) => ({
 });
 
 export function createNotifications({ db, transact, bus, clock, visibility }) {
+  const announce = (tx, userId) => bus.send(tx, topics.user(userId), { type: 'activity:changed' });
+
   async function prefsOf(executor, userIds) {
     const prefs = new Map(userIds.map((id) => [id, { ...DEFAULT_NOTIFICATION_PREFS }]));
     for (const { userId, name, isOn } of await queries.prefsOf(executor, userIds)) {
@@ -50,7 +50,7 @@ export function createNotifications({ db, transact, bus, clock, visibility }) {
       if (!stored.has(rows[index].id)) return;
       const notification = pushes && asNotice(rows[index], from?.shownTo(userId) ?? null);
       if (notification) bus.send(tx, topics.user(userId), { type: 'push', notification });
-      bus.send(tx, topics.user(userId), ACTIVITY_CHANGED);
+      announce(tx, userId);
     });
   }
 
@@ -59,6 +59,10 @@ export function createNotifications({ db, transact, bus, clock, visibility }) {
   return {
     prefs,
     prefsOf,
+    announce,
+
+    /** Takes back the notices stored under each `{userId, onceKey}`, so the key can be used again. */
+    withdraw: (tx, notices) => notices.length && queries.deleteNotices(tx, notices),
 
     /**
      * Stores notices with the change that causes them, and pushes those that the switches allow.
@@ -93,7 +97,7 @@ export function createNotifications({ db, transact, bus, clock, visibility }) {
     markRead: (userId) =>
       transact(async (tx) => {
         await queries.markRead(tx, userId, clock.now());
-        bus.send(tx, topics.user(userId), ACTIVITY_CHANGED);
+        announce(tx, userId);
       }),
   };
 }

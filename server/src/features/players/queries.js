@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { containsText } from '../../db/textSearch.js';
 import { pageOf } from '../../paging.js';
 import { isNotBlocked } from '../../visibility/index.js';
 
@@ -17,12 +17,11 @@ export const updateUser = (tx, id, changes) =>
   tx.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
 
 export function searchCity(db, user, { text, skill, after, limit }) {
-  const pattern = `%${text.replace(/[!%_]/g, '!$&')}%`;
   const query = db
     .selectFrom('users')
     .selectAll()
     .where('cityId', '=', user.cityId)
-    .where(sql`"searchName" like ${pattern} escape '!'`)
+    .where(containsText('searchName', text))
     .where('id', '!=', user.id)
     .where(isNotBlocked(user.id, 'users.id'))
     .$if(Boolean(skill), (rest) => rest.where('skillLevel', '=', skill));
