@@ -79,7 +79,10 @@ export function createCitySearch(db) {
   return function searchCityIds(text, near) {
     const key = searchKey(text);
     if (!key) return [];
-    const ranked = matches(key)
+    const found = matches(key);
+    // Regions are known only by their English names, so "München, Bayern" is read as "München".
+    if (found.length === 0 && text.includes(',')) return searchCityIds(text.split(',')[0], near);
+    const ranked = found
       .map(({ town, score }) => ({ cityId: town.cityId, score: score * nearness(town, near) }))
       .sort((a, b) => b.score - a.score);
     return [...new Set(ranked.map(({ cityId }) => cityId))].slice(0, MAX_RESULTS);

@@ -7,13 +7,26 @@ const LARGE_CITY = 100_000;
 
 const reachKm = ({ population }) => Math.max(2, 10 * Math.cbrt(population / 1e6));
 
-const couldContain = (parent, town) =>
-  parent.population > 2 * town.population &&
-  parent.countryCode === town.countryCode &&
-  parent.adminCodes.every((code, level) => {
+const agreeOnLevels = (parent, town, levels) =>
+  parent.adminCodes.slice(0, levels).every((code, level) => {
     const other = town.adminCodes[level];
     return !code || !other || code === other;
   });
+
+// Added to a doubtful parent's remoteness, it lets any certain one win.
+const LAST_RESORT = 2;
+
+/** How poor a parent this is for a town in its reach. Infinity rules it out. */
+function remotenessOf(parent, town) {
+  if (parent.population <= 2 * town.population || parent.countryCode !== town.countryCode) {
+    return Infinity;
+  }
+  const remoteness = distanceKm(town, parent) / reachKm(parent);
+  if (agreeOnLevels(parent, town, 4)) return remoteness;
+  // Some large cities, such as Manila, carry the lower codes of the district at their centre.
+  const isInner = town.isDistrict && parent.population >= LARGE_CITY && remoteness <= 1;
+  return isInner && agreeOnLevels(parent, town, 2) ? LAST_RESORT + remoteness : Infinity;
+}
 
 function finderFor(towns) {
   const index = new KDBush(towns.length);
@@ -37,8 +50,7 @@ export function foldDistricts(towns) {
     const neighbours = districtsAround(parent, 2 * reach);
     if (parent.population >= LARGE_CITY) neighbours.push(...settlementsAround(parent, reach));
     for (const town of neighbours) {
-      if (!couldContain(parent, town)) continue;
-      const remoteness = distanceKm(town, parent) / reach;
+      const remoteness = remotenessOf(parent, town);
       if (remoteness < (bestParents.get(town)?.remoteness ?? Infinity)) {
         bestParents.set(town, { parent, remoteness });
       }

@@ -44,6 +44,8 @@ test('a region or country after the name chooses among namesakes', () => {
   assert.equal(first('London, ON'), 'London, Ontario');
   assert.equal(first('Victoria BC'), 'Victoria, British Columbia');
   assert.equal(gazetteer.searchCities('Córdoba España')[0].countryCode, 'ES');
+  assert.equal(first('São Paulo SP'), 'São Paulo, São Paulo');
+  assert.equal(first('München, Bayern'), 'Munich, Bavaria');
   assert.equal(first('Portlnd, Maine'), 'Portland, Maine');
 });
 
@@ -67,6 +69,7 @@ test('a district resolves to its city', () => {
   const brooklyn = 5110302;
   assert.equal(gazetteer.cityById(brooklyn).name, 'New York City');
   assert.equal(gazetteer.searchCities('Brooklyn')[0].name, 'New York City');
+  assert.equal(gazetteer.cityAt({ lat: 14.5828, lng: 120.979 }).name, 'Manila');
   assert.equal(gazetteer.cityById(1), undefined);
 });
 

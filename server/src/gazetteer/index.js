@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { defaultCacheDir, ensureGazetteerFile } from './cache.js';
 import { createCitySearch } from './citySearch.js';
 import { landAround } from './coast.js';
+import { countryName } from './qualifiers.js';
 import { createReverseLookup } from './reverse.js';
 
 const BASEMAP = { radiusKm: 120, centreKm: 30, townsEach: 200 };
@@ -14,7 +15,10 @@ export async function openGazetteer({ onProgress, cacheDir = defaultCacheDir() }
   const cityOfTown = db.prepare(`
     SELECT city.id, city.name, city.region, city.countryCode, city.lat, city.lng, city.timeZone
     FROM towns AS town JOIN towns AS city ON city.id = town.cityId WHERE town.id = ?`);
-  const cityById = (id) => cityOfTown.get(id);
+  function cityById(id) {
+    const city = cityOfTown.get(id);
+    return city && { ...city, country: countryName(city.countryCode) };
+  }
   const searchCityIds = createCitySearch(db);
   const { townAt, timeZoneAt, largestTowns } = createReverseLookup(db);
 

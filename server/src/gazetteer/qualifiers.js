@@ -16,7 +16,8 @@ const COUNTRY_ALIASES = {
   US: ['usa', 'america', 'united states of america'],
 };
 
-// Postal abbreviations, where GeoNames numbers the regions instead.
+// Postal abbreviations, where GeoNames numbers the regions instead. Those that are the start of
+// the region's name (ON, VIC) need no entry.
 const REGION_ALIASES = {
   'AU.01': 'act',
   'AU.02': 'nsw',
@@ -24,6 +25,19 @@ const REGION_ALIASES = {
   'AU.04': 'qld',
   'AU.05': 'sa',
   'AU.08': 'wa',
+  'BR.03': 'ap',
+  'BR.07': 'df',
+  'BR.11': 'ms',
+  'BR.14': 'mt',
+  'BR.15': 'mg',
+  'BR.17': 'pb',
+  'BR.18': 'pr',
+  'BR.21': 'rj',
+  'BR.22': 'rn',
+  'BR.23': 'rs',
+  'BR.25': 'rr',
+  'BR.26': 'sc',
+  'BR.27': 'sp',
   'CA.01': 'ab',
   'CA.02': 'bc',
   'CA.03': 'mb',
@@ -35,10 +49,12 @@ const REGION_ALIASES = {
   'CA.11': 'sk',
 };
 
+export const countryName = (code) => englishNames.of(code);
+
 function countryNames(code) {
   const { language } = new Intl.Locale('und', { region: code }).maximize();
   const localNames = new Intl.DisplayNames([language, 'en'], { type: 'region' });
-  return [code, englishNames.of(code), localNames.of(code), ...(COUNTRY_ALIASES[code] ?? [])];
+  return [code, countryName(code), localNames.of(code), ...(COUNTRY_ALIASES[code] ?? [])];
 }
 
 const countryKeys = new LRUCache({

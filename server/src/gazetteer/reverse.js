@@ -1,8 +1,9 @@
 import { cellsAround, distanceKm, EARTH_RADIUS_KM } from '@local-chess/domain';
 import { isNautical, zonesAt } from './timeZones.js';
 
-// The first nearly always finds a town. The last reaches one from anywhere on Earth.
-const SEARCH_RADII_KM = [50, 250, 1000, 5000];
+// The first nearly always finds a town, and the last reaches one from anywhere on Earth. The
+// steps are small, since one long leap from mid-ocean would read a whole continent.
+const SEARCH_RADII_KM = [50, 150, 300, 500, 750, 1000, 1300, 1600, 2000, 2500, 3000, 4000, 5000];
 const MIN_POPULATION = 1000;
 
 // A pier or a pin just off a simplified coastline keeps the clock of the town beside it.

@@ -14,6 +14,7 @@ import { firstDistinct, isSameSpot, rankVenues, SPOT_KM } from './ranking.js';
 import { loadStarterVenues } from './starterVenues.js';
 
 const MAX_VENUES = 20;
+const MAX_DISTANT_VENUES = 3;
 
 export function createPlaces({ db, gazetteer, clock }) {
   const starterVenues = loadStarterVenues(gazetteer);
@@ -32,8 +33,11 @@ export function createPlaces({ db, gazetteer, clock }) {
     if (words.length === 0 && !listsNearby) return [];
 
     let venues = await matchingVenues(userId, words, near);
-    // A host may be planning a meetup for a trip.
-    if (venues.length === 0 && near && !listsNearby) venues = await matchingVenues(userId, words);
+    if (venues.length === 0 && near && !listsNearby) {
+      // A host may name a venue for a trip, but "park" should not list the parks of the world.
+      const distant = await matchingVenues(userId, words);
+      if (distant.length <= MAX_DISTANT_VENUES) venues = distant;
+    }
     return firstDistinct(rankVenues(venues, { words, near, userId }), MAX_VENUES).map(toPlace);
   }
 
