@@ -2,8 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
 import { shellWords } from '../constants/shellWords';
+import { useIncomingRequestCount } from '../hooks/useFriends';
 import { usePush } from '../hooks/usePush';
 import FindScreen from '../screens/find/FindScreen';
+import PlayersScreen from '../screens/players/PlayersScreen';
+import MyProfileScreen from '../screens/profile/MyProfileScreen';
 import { typography, useTheme } from '../theme';
 
 const Tab = createBottomTabNavigator();
@@ -24,6 +27,7 @@ function tabOptions(name, icon, requests = 0) {
 export default function HomeTabs() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const requests = useIncomingRequestCount();
   // The tabs stay mounted under every other screen, so pushes are heard everywhere.
   usePush();
 
@@ -40,6 +44,16 @@ export default function HomeTabs() {
       }}
     >
       <Tab.Screen name="Map" component={FindScreen} options={tabOptions('Map', 'map')} />
+      <Tab.Screen
+        name="Players"
+        component={PlayersScreen}
+        options={tabOptions('Players', 'people', requests)}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={MyProfileScreen}
+        options={tabOptions('Profile', 'person')}
+      />
     </Tab.Navigator>
   );
 }

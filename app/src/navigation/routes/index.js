@@ -1,5 +1,6 @@
 import account from './account';
 import activity from './activity';
+import friends from './friends';
 
 /** Every screen above the tabs, as `{name, component, path}`. */
-export const routes = [...account, ...activity];
+export const routes = [...account, ...activity, ...friends];

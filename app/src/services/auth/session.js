@@ -5,9 +5,12 @@ import { wipeDevice } from '../deviceStore';
 import { http } from '../http';
 import { authService } from './authService';
 import { adoptTokens, dropTokens, loadTokens, onTokenRefused } from './tokens';
+import { tokenStore } from './tokenStore';
 
 const ACCOUNT_KEY = 'account';
 const GOODBYE_TIMEOUT_MS = 3000;
+
+const ignore = () => {};
 
 let account = null;
 
@@ -53,6 +56,8 @@ onTokenRefused(() => {
 export async function restoreSession() {
   try {
     if (await loadTokens()) return await enterAs((await savedAccount()) ?? (await fetchMe()));
+    // Finishes a sign-out that was made offline and left the cookie behind.
+    if (tokenStore.outlivesSignOut) authService().revoke({}).catch(ignore);
   } catch {
     // Unreadable tokens, a refusal, or no network and no known player: all lead to Welcome.
   }
@@ -67,7 +72,6 @@ export async function startSession({ user, ...tokens }) {
 
 /** Always succeeds on the device. The server is told if it can be reached. */
 export async function signOut() {
-  const ignore = () => {};
   await http.put('/me/push-token', { token: null }, { timeout: GOODBYE_TIMEOUT_MS }).catch(ignore);
   const tokens = await leave({ wasRefused: false });
   if (tokens) await authService().revoke(tokens).catch(ignore);

@@ -6,6 +6,7 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 export const tokenStore = {
   authHeaders: {},
+  outlivesSignOut: false,
 
   /** The saved `{accessToken, refreshToken}`, or null when nobody is signed in. */
   async load() {
