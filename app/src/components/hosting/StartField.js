@@ -1,0 +1,35 @@
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { fieldLabels as labels, formWords as words } from '../../constants/hostingWords';
+import { deviceZone } from '../../utils/wallClock';
+import AppText from '../common/AppText';
+import FieldNote from '../common/FieldNote';
+import StartPicker from './StartPicker';
+
+export default function StartField({ control }) {
+  const [placeMode, venue] = useWatch({ control, name: ['placeMode', 'venue'] });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'startLocal', rules: { deps: 'weeks' } });
+  const isAbroad = placeMode === 'search' && venue && venue.timeZone !== deviceZone();
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="label">{labels.startLocal}</AppText>
+      <StartPicker
+        ref={ref}
+        label={labels.startLocal}
+        value={value}
+        isInvalid={Boolean(error)}
+        onChange={onChange}
+      />
+      <FieldNote
+        error={error?.message}
+        hint={isAbroad ? words.otherClock(venue.cityName) : words.venueClock}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { formWords as words } from '../../constants/hostingWords';
+import Button from '../common/Button';
+import FieldNote from '../common/FieldNote';
+import TextField from '../common/TextField';
+import VenueRow from './VenueRow';
+import VenueSuggestions from './VenueSuggestions';
+
+/** A search for a venue, which folds into the chosen one. */
+export default function VenueField({ control, city }) {
+  const [text, setText] = useState('');
+  const {
+    field: { ref, value: venue, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'venue' });
+
+  if (venue) {
+    const change = (
+      <Button
+        variant="text"
+        label={words.change}
+        aria-label={words.changePlace}
+        onPress={() => onChange(null)}
+      />
+    );
+    return (
+      <>
+        <VenueRow venue={venue} icon="checkmark" tone="success" right={change} />
+        <FieldNote error={error?.message} />
+      </>
+    );
+  }
+  return (
+    <>
+      <TextField
+        ref={ref}
+        icon="search"
+        label={words.searchLabel}
+        placeholder={words.searchExample}
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={text}
+        onChangeText={setText}
+        error={error?.message}
+      />
+      <VenueSuggestions text={text} city={city} onChoose={onChange} />
+    </>
+  );
+}

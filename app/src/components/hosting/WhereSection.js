@@ -1,0 +1,35 @@
+import { useController } from 'react-hook-form';
+import { formWords as words } from '../../constants/hostingWords';
+import { useMe } from '../../hooks/useAccount';
+import Banner from '../common/Banner';
+import Section from '../common/Section';
+import SegmentTabs from '../common/SegmentTabs';
+import PinFields from './PinFields';
+import VenueField from './VenueField';
+
+const MODES = [
+  { value: 'search', label: words.searchMode },
+  { value: 'pin', label: words.pinMode },
+];
+
+export default function WhereSection({ form }) {
+  const { data: me } = useMe();
+  const { field: mode } = useController({ control: form.control, name: 'placeMode' });
+
+  function switchTo(value) {
+    mode.onChange(value);
+    form.clearErrors(['venue', 'coordinates', 'placeName', 'address']);
+  }
+
+  return (
+    <Section title={words.where} icon="location-outline">
+      <SegmentTabs label={words.placeMode} options={MODES} value={mode.value} onChange={switchTo} />
+      {mode.value === 'search' ? (
+        <VenueField control={form.control} city={me.city} />
+      ) : (
+        <PinFields control={form.control} center={form.getValues('venue') ?? me.city} />
+      )}
+      <Banner icon="eye-outline" message={words.publicVenue} />
+    </Section>
+  );
+}
