@@ -1,6 +1,8 @@
 import account from './account';
 import activity from './activity';
 import friends from './friends';
+import hosting from './hosting';
+import join from './join';
 
 /** Every screen above the tabs, as `{name, component, path}`. */
-export const routes = [...account, ...activity, ...friends];
+export const routes = [...account, ...activity, ...friends, ...hosting, ...join];
