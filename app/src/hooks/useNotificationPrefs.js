@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { fetchNotificationPrefs, saveNotificationPrefs } from '../services/activity';
-import { askForPushPermission } from '../services/push';
 import { presenter } from '../services/push/presenter';
 
 const PREFS_KEY = ['notificationPrefs'];
@@ -49,6 +48,6 @@ export function usePushPermission() {
   return {
     permission,
     device: presenter.device,
-    ask: () => askForPushPermission().then(() => refetch()),
+    ask: () => presenter.requestPermission().finally(refetch),
   };
 }

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
+import { onSpaceKey } from '../../utils/spaceKey';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -11,6 +12,7 @@ export default function Chip({
   selected,
   disabled,
   role = 'button',
+  onPress,
   style,
   ...rest
 }) {
@@ -19,12 +21,16 @@ export default function Chip({
   const state =
     role === 'button'
       ? { 'aria-pressed': selected, accessibilityState: { selected } }
-      : { 'aria-checked': Boolean(selected) };
+      : {
+          'aria-checked': Boolean(selected),
+          onKeyDown: disabled ? undefined : onSpaceKey(onPress),
+        };
   const iconTone = selected ? 'primary' : 'muted';
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={onPress}
       style={({ pressed }) => [styles.target, (pressed || disabled) && styles.dimmed, style]}
       {...state}
       {...rest}

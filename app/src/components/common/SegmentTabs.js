@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../../theme';
+import { onSpaceKey } from '../../utils/spaceKey';
 import AppText from './AppText';
 import CountBadge from './CountBadge';
 
@@ -20,6 +21,7 @@ export default function SegmentTabs({ options, value, onChange, label, style }) 
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
+            onKeyDown={onSpaceKey(() => onChange(option.value))}
             style={({ pressed }) => [
               styles.tab,
               { borderColor: selected ? colors.accent : 'transparent' },

@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { onSpaceKey } from '../../utils/spaceKey';
 import Row from './Row';
 import Toggle from './Toggle';
 
 /** A Row that is a switch as a whole. `bare` drops the side padding, for use inside a form. */
 export default function SwitchRow({ label, hint, value, onChange, bare = false, style, ...rest }) {
+  const flip = () => !rest.disabled && onChange(!value);
   return (
     <Row
       role="switch"
@@ -13,7 +15,8 @@ export default function SwitchRow({ label, hint, value, onChange, bare = false, 
       label={label}
       hint={hint}
       right={<Toggle value={Boolean(value)} />}
-      onPress={() => onChange(!value)}
+      onPress={flip}
+      onKeyDown={onSpaceKey(flip)}
       style={[bare && styles.bare, style]}
       {...rest}
     />

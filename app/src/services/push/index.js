@@ -1,5 +1,8 @@
+import { deviceStore } from '../deviceStore';
 import { presenter } from './presenter';
 import { socketPush } from './socketPush';
+
+const ASKED_KEY = 'askedForPush';
 
 /**
  * A PushService has two methods:
@@ -21,6 +24,9 @@ export function setPushService(service = socketPush) {
  */
 export async function askForPushPermission() {
   try {
+    // Android would let us ask again after a first "no", at the very next RSVP.
+    if (await deviceStore.get(ASKED_KEY)) return;
+    await deviceStore.set(ASKED_KEY, true);
     if ((await presenter.permission()) === 'unasked') await presenter.requestPermission();
   } catch {
     // Alerts then show inside the app.
