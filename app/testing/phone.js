@@ -4,6 +4,12 @@ import { configure } from '@testing-library/react-native';
 
 globalThis.WebSocket = require('ws');
 
+// On a phone, axios puts no content type on a request with no body. In Node it would.
+require('axios').defaults.transformRequest.push((body, headers) => {
+  if (body === undefined) headers.setContentType(false);
+  return body;
+});
+
 // The first render also compiles whatever React Native loads lazily.
 configure({ asyncUtilTimeout: 60_000 });
 
