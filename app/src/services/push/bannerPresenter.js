@@ -1,7 +1,11 @@
-import { toast } from '../../stores/overlays';
+import { dismissToast, toast } from '../../stores/overlays';
 import { alertFor, tapDataOf } from '../../utils/notices';
+import { onSignOut } from '../deviceStore';
 
 const tapHandlers = new Set();
+
+// A banner names the player's friends and plans, so it must not outlast their sign-in.
+onSignOut(dismissToast);
 
 /** Shows notices as a banner inside the app, which needs nobody's permission. */
 export const bannerPresenter = {
