@@ -1,0 +1,83 @@
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { threadWords as words } from '../../constants/chatWords';
+import { commonWords } from '../../constants/commonWords';
+import { space, useTheme } from '../../theme';
+import Banner from '../common/Banner';
+import IconButton from '../common/IconButton';
+import Spinner from '../common/Spinner';
+import MessageSheet from './MessageSheet';
+import ThreadRow from './ThreadRow';
+
+const AWAY_FROM_LATEST = 200;
+const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: AWAY_FROM_LATEST };
+// react-native-web would also dismiss the keyboard when a new message scrolls the list.
+const DISMISS_KEYBOARD = Platform.select({ ios: 'interactive', default: 'none' });
+
+function OlderMessages({ older }) {
+  if (older.isLoading) return <Spinner size="small" />;
+  return (
+    <Banner
+      tone="error"
+      message={older.hasFailed ? commonWords.moreFailed : null}
+      actionLabel={commonWords.retry}
+      onAction={older.load}
+    />
+  );
+}
+
+/** The list is inverted: it rests on the latest message, and older pages extend its far end. */
+export default function Transcript({ rows, other, older }) {
+  const { colors, shadows } = useTheme();
+  const list = useRef(null);
+  const [isAway, setAway] = useState(false);
+  const [selected, setSelected] = useState(null);
+  const justSentId = rows[0].status === 'sending' ? rows[0].id : null;
+
+  useEffect(() => {
+    if (justSentId) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [justSentId]);
+
+  return (
+    <View style={styles.fill}>
+      <FlatList
+        ref={list}
+        inverted
+        testID="transcript"
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ThreadRow message={item} otherName={other.displayName} onSelect={setSelected} />
+        )}
+        initialNumToRender={20}
+        maintainVisibleContentPosition={HOLD_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={DISMISS_KEYBOARD}
+        onEndReached={() => !older.hasFailed && older.load()}
+        onEndReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setAway(nativeEvent.contentOffset.y > AWAY_FROM_LATEST)}
+        scrollEventThrottle={100}
+        ListFooterComponent={<OlderMessages older={older} />}
+        contentContainerStyle={styles.content}
+      />
+      {isAway ? (
+        <IconButton
+          icon="chevron-down"
+          tone="primary"
+          label={words.toLatest}
+          onPress={() => list.current.scrollToOffset({ offset: 0, animated: false })}
+          style={[styles.jump, shadows.floating, { backgroundColor: colors.card }]}
+        />
+      ) : null}
+      {selected ? (
+        <MessageSheet message={selected} other={other} onClose={() => setSelected(null)} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  jump: { position: 'absolute', end: space.lg, bottom: space.lg },
+});

@@ -1,0 +1,71 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { catchUp, historyKey, INBOX_KEY, loadOlder, threadKey } from '../services/chat/cache';
+import { fetchThread, saveMuted } from '../services/chat/conversations';
+import { forgetUnsent } from '../services/chat/delivery';
+import { useOutbox } from '../stores/outbox';
+import { toast } from '../stores/overlays';
+import { unreadFrom } from '../utils/history';
+import { threadRows } from '../utils/threadRows';
+
+const NONE = [];
+
+/** `{with, conversation, refusal}`: the other player, any conversation, and what forbids writing. */
+export const useThread = (userId) =>
+  useQuery({
+    queryKey: threadKey(userId),
+    queryFn: ({ signal }) => fetchThread(userId, signal),
+    staleTime: 0,
+    meta: { persist: true },
+  });
+
+export function useThreadMessages(otherId, conversationId) {
+  const queryClient = useQueryClient();
+  const query = useQuery({
+    queryKey: historyKey(conversationId),
+    queryFn: () => catchUp(queryClient, conversationId),
+    enabled: Boolean(conversationId),
+    staleTime: 0,
+    meta: { persist: true },
+  });
+  const older = useMutation({ mutationFn: () => loadOlder(queryClient, conversationId) });
+  const outbox = useOutbox((state) => state.unsent);
+  const messages = query.data?.messages ?? NONE;
+  const unread = useMemo(() => unreadFrom(messages, otherId), [messages, otherId]);
+
+  // Set once, from the first complete history, so the marker stays when its messages are read.
+  const [firstUnreadSeq, setFirstUnreadSeq] = useState(conversationId ? undefined : null);
+  const isPlaced = firstUnreadSeq !== undefined;
+  if (!isPlaced && query.data && !query.isFetching) setFirstUnreadSeq(unread.at(-1)?.seq ?? null);
+
+  // A message whose confirmation was lost turns up in the history.
+  useEffect(() => forgetUnsent(messages), [messages, outbox]);
+
+  const rows = useMemo(() => {
+    const unsent = outbox.filter(({ to }) => to === otherId);
+    return threadRows({ messages, unsent, otherId, firstUnreadSeq });
+  }, [messages, outbox, otherId, firstUnreadSeq]);
+
+  return {
+    query,
+    rows,
+    newestUnreadSeq: isPlaced ? unread[0]?.seq : undefined,
+    older: {
+      isLoading: older.isPending,
+      hasFailed: older.isError,
+      load: () => query.data?.olderCursor && !older.isPending && older.mutate(),
+    },
+  };
+}
+
+export function useMute({ with: other, conversation }) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (isMuted) => saveMuted(conversation.id, isMuted),
+    onError: (error) => toast(error.message),
+    onSuccess() {
+      queryClient.invalidateQueries({ queryKey: INBOX_KEY });
+      return queryClient.invalidateQueries({ queryKey: threadKey(other.id) });
+    },
+  });
+}

@@ -1,0 +1,67 @@
+import { catchUpSeq, withMessages, withPage, withRead } from '../../utils/history';
+import { chatChannel } from './channel';
+import { fetchMessages } from './conversations';
+import { findUnsent, forgetUnsent, noteRefusal, resumeSending } from './delivery';
+
+export const INBOX_KEY = ['chat', 'inbox'];
+const THREADS_KEY = ['chat', 'thread'];
+export const threadKey = (userId) => [...THREADS_KEY, userId];
+export const historyKey = (conversationId) => ['chat', 'history', conversationId];
+
+/** Reads back from the newest message until it meets what the device already has. */
+export async function catchUp(queryClient, conversationId) {
+  const cached = () => queryClient.getQueryData(historyKey(conversationId));
+  const target = catchUpSeq(cached());
+  const pages = [await fetchMessages(conversationId)];
+  while (pages.at(-1).nextCursor && pages.at(-1).messages.at(-1).seq > target) {
+    pages.push(await fetchMessages(conversationId, pages.at(-1).nextCursor));
+  }
+  // The cache is read again, since frames may have added to it meanwhile.
+  return pages.reduce(withPage, cached());
+}
+
+export async function loadOlder(queryClient, conversationId) {
+  const key = historyKey(conversationId);
+  const page = await fetchMessages(conversationId, queryClient.getQueryData(key).olderCursor);
+  queryClient.setQueryData(key, (history) => withPage(history, page));
+}
+
+function storeMessage(queryClient, message) {
+  const { conversationId: id, senderId, seq } = message;
+  const recipientId = findUnsent(message.id)?.to;
+  queryClient.setQueryData(historyKey(id), (history) => withMessages(history, [message]));
+  // A first message makes the conversation, which the open thread must know of at once.
+  queryClient.setQueryData(threadKey(recipientId ?? senderId), (thread) =>
+    thread && !thread.conversation ? { ...thread, conversation: { id } } : undefined,
+  );
+  forgetUnsent([message]);
+  if (seq === 1) queryClient.invalidateQueries({ queryKey: THREADS_KEY });
+}
+
+/** Keeps the chat queries and the outbox in step with the channel. Returns a function that stops. */
+export function followChat(queryClient) {
+  const refreshInbox = () => queryClient.invalidateQueries({ queryKey: INBOX_KEY });
+  const handlers = {
+    'message:new'({ message }) {
+      storeMessage(queryClient, message);
+      refreshInbox();
+    },
+    'message:read'(frame) {
+      const key = historyKey(frame.conversationId);
+      queryClient.setQueryData(key, (history) => history && withRead(history, frame));
+      refreshInbox();
+    },
+    'friends:changed': () => queryClient.invalidateQueries({ queryKey: THREADS_KEY }),
+    error(frame) {
+      const refused = findUnsent(frame.id);
+      if (!refused) return;
+      noteRefusal(frame);
+      queryClient.invalidateQueries({ queryKey: threadKey(refused.to) });
+    },
+  };
+  const stops = [
+    chatChannel().onFrame((frame) => handlers[frame.type]?.(frame)),
+    chatChannel().onReady(resumeSending),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,47 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { threadWords as words } from '../constants/chatWords';
+import { readMarks } from './history';
+
+const MEETUP_LINK = /https?:\/\/\S+\/e\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\b/;
+
+export const linkedEventId = (text) => text.match(MEETUP_LINK)?.[1] ?? null;
+
+export const messageClock = (sentAt) =>
+  new Date(sentAt).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+
+export function messageDay(sentAt, now) {
+  const date = new Date(sentAt);
+  const year = isSameYear(date, now) ? undefined : 'numeric';
+  return (
+    [words.today, words.yesterday][Math.max(0, differenceInCalendarDays(now, date))] ??
+    date.toLocaleDateString(undefined, { weekday: 'short', day: 'numeric', month: 'short', year })
+  );
+}
+
+export const messageMoment = (sentAt, now) =>
+  isSameDay(new Date(sentAt), now) ? messageClock(sentAt) : messageDay(sentAt, now);
+
+/** A thread's bubbles, newest first: the unsent ones, then the server's in the server's order. */
+export function threadRows({ messages, unsent, otherId, firstUnreadSeq }) {
+  const marks = readMarks(messages);
+  const storedIds = new Set(messages.map(({ id }) => id));
+  const rows = [
+    ...unsent
+      .filter(({ id }) => !storedIds.has(id))
+      .map((message) => ({ ...message, isMine: true }))
+      .reverse(),
+    ...messages.map((message) => ({
+      ...message,
+      isMine: message.senderId !== otherId,
+      status: message.seq <= marks[message.senderId] ? 'read' : 'sent',
+      startsUnread: message.seq === firstUnreadSeq,
+    })),
+  ];
+  return rows.map((row, index) => {
+    const before = rows[index + 1];
+    const startsDay = !before || !isSameDay(new Date(before.sentAt), new Date(row.sentAt));
+    return { ...row, startsDay };
+  });
+}
