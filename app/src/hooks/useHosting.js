@@ -82,7 +82,9 @@ async function edit(id, { values, baseValues }) {
   const changes = changesBetween(baseValues, values);
   if (Object.keys(changes).length === 0) return { id };
   if (!(await confirmMove(id, changes, values.scope))) return null;
-  return editEvent(id, { ...changes, scope: values.scope });
+  // A new place may keep another clock, and the time in the form is meant on that one.
+  const start = changes.place && { startLocal: values.startLocal };
+  return editEvent(id, { ...changes, ...start, scope: values.scope });
 }
 
 export const usePostMeetup = () => useHostMutation(post);

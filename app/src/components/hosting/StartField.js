@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { fieldLabels as labels, formWords as words } from '../../constants/hostingWords';
@@ -7,6 +8,7 @@ import FieldNote from '../common/FieldNote';
 import StartPicker from './StartPicker';
 
 export default function StartField({ control }) {
+  const noteId = useId();
   const [placeMode, venue] = useWatch({ control, name: ['placeMode', 'venue'] });
   const {
     field: { ref, value, onChange },
@@ -22,9 +24,11 @@ export default function StartField({ control }) {
         label={labels.startLocal}
         value={value}
         isInvalid={Boolean(error)}
+        noteId={noteId}
         onChange={onChange}
       />
       <FieldNote
+        id={noteId}
         error={error?.message}
         hint={isAbroad ? words.otherClock(venue.cityName) : words.venueClock}
       />

@@ -1,7 +1,7 @@
 import { fonts, radius, space, useTheme } from '../../theme';
 
 /** The browser's own picker. Its value has no zone, which is just what a venue's clock needs. */
-export default function StartPicker({ ref, label, value, isInvalid, onChange }) {
+export default function StartPicker({ ref, label, value, isInvalid, noteId, onChange }) {
   const { colors, dark } = useTheme();
   return (
     <input
@@ -10,6 +10,7 @@ export default function StartPicker({ ref, label, value, isInvalid, onChange }) 
       max="9999-12-31T23:59"
       aria-label={label}
       aria-invalid={isInvalid}
+      aria-describedby={noteId}
       value={value}
       onChange={({ target }) => onChange(target.value)}
       style={{
