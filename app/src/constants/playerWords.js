@@ -53,7 +53,7 @@ export const FRIENDSHIP_WORDS = {
       destructive: true,
     }),
   },
-  declineNote: `A player you decline is not told, and cannot ask again for ${FRIEND_RETRY_DAYS} days.`,
+  declineNote: `A player you decline cannot ask again for ${FRIEND_RETRY_DAYS} days.`,
 };
 
 export const PROFILE_WORDS = {

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { blockPlayer, fetchBlockedPlayers, sendReport, unblockPlayer } from '../services/safety';
+import { eventKey } from './useEvent';
 import { refreshPeople } from './useFriends';
 
 export function useBlockedPlayers() {
@@ -20,6 +21,13 @@ export function useBlock() {
 export function useUnblock() {
   const queryClient = useQueryClient();
   return useMutation({ mutationFn: unblockPlayer, onSuccess: () => refreshPeople(queryClient) });
+}
+
+/** The player that a report is about. An event is reported from its screen, so it is cached. */
+export function useReportedPlayerId({ targetType, targetId, userId }) {
+  const queryClient = useQueryClient();
+  if (targetType === 'user') return targetId;
+  return userId ?? queryClient.getQueryData(eventKey(targetId))?.host?.id;
 }
 
 export function useReport() {

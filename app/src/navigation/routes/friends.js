@@ -8,7 +8,7 @@ import PrivacyScreen from '../../screens/profile/PrivacyScreen';
 export default [
   { name: 'Player', component: PlayerScreen, path: 'p/:id' },
   { name: 'Invite', component: InviteScreen, path: 'e/:eventId/invite' },
-  { name: 'Report', component: ReportFormScreen, path: 'report/:targetType/:targetId' },
+  { name: 'Report', component: ReportFormScreen },
   { name: 'EditProfile', component: EditMyProfileScreen, path: 'profile/edit' },
   { name: 'Blocked', component: BlockedScreen, path: 'settings/blocked' },
   { name: 'Privacy', component: PrivacyScreen, path: 'settings/privacy' },

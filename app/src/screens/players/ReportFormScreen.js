@@ -16,13 +16,16 @@ import RadioRows from '../../components/players/RadioRows';
 import { BLOCK_WORDS, REPORT_REASONS, REPORT_WORDS as words } from '../../constants/safetyWords';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOnline } from '../../hooks/useOnline';
-import { useBlock, useReport } from '../../hooks/useSafety';
+import { useBlock, useReport, useReportedPlayerId } from '../../hooks/useSafety';
 import { toast } from '../../stores/overlays';
+
+// The chosen reason is sent in front of the details, and the two share one limit.
+const DETAILS_LENGTH = { min: 0, max: LENGTHS.reportReason.max - 100 };
 
 const reportForm = z
   .object({
     reason: z.string().min(1, words.chooseReason),
-    details: paragraph(LENGTHS.note),
+    details: paragraph(DETAILS_LENGTH),
     alsoBlock: z.boolean(),
   })
   .refine(({ reason, details }) => reason !== words.otherReason || details !== '', {
@@ -31,8 +34,8 @@ const reportForm = z
   });
 
 export default function ReportFormScreen({ route, navigation }) {
-  const { targetType, targetId, name, userId } = route.params;
-  const blockableId = targetType === 'user' ? targetId : userId;
+  const { targetType, targetId, name } = route.params;
+  const blockableId = useReportedPlayerId(route.params);
   const report = useReport();
   const block = useBlock();
   const isOnline = useOnline();
@@ -98,7 +101,7 @@ export default function ReportFormScreen({ route, navigation }) {
           control={control}
           name="details"
           label={words.details}
-          limit={LENGTHS.note.max}
+          limit={DETAILS_LENGTH.max}
         />
       </Card>
       {blockableId ? (

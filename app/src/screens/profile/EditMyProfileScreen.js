@@ -14,8 +14,8 @@ import { PROFILE_WORDS as words } from '../../constants/playerWords';
 import { useMe, useUpdateMe } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOnline } from '../../hooks/useOnline';
+import { useSubmit } from '../../hooks/useSubmit';
 import { toast } from '../../stores/overlays';
-import { applyFormErrors } from '../../utils/formErrors';
 
 const nameAndSkill = profile.pick({ displayName: true, skillLevel: true });
 
@@ -23,21 +23,14 @@ export default function EditMyProfileScreen({ navigation }) {
   const { data: me } = useMe();
   const update = useUpdateMe();
   const isOnline = useOnline();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(nameAndSkill),
     defaultValues: { displayName: me.displayName, skillLevel: me.skillLevel },
   });
+  const { control, formState } = form;
   const markSaved = useDiscardGuard(formState.isDirty);
-  const failure = formState.errors.root?.message;
-
-  const save = handleSubmit(async (changes) => {
-    try {
-      await update.mutateAsync(changes);
-    } catch (error) {
-      const message = applyFormErrors(error, setError, ['displayName']);
-      if (message) setError('root', { message });
-      return;
-    }
+  const { submit, problem, isBusy } = useSubmit(form, async (changes) => {
+    await update.mutateAsync(changes);
     markSaved();
     toast(words.saved);
     navigation.goBack();
@@ -46,12 +39,12 @@ export default function EditMyProfileScreen({ navigation }) {
   const footer = (
     <>
       <OfflineNotice />
-      <Banner tone="error" message={failure} />
+      <Banner tone="error" message={problem} />
       <Button
-        label={failure ? words.retry : words.save}
-        busy={formState.isSubmitting}
+        label={problem ? words.retry : words.save}
+        busy={isBusy}
         disabled={!isOnline}
-        onPress={save}
+        onPress={submit}
       />
     </>
   );

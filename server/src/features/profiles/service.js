@@ -24,10 +24,11 @@ export function createProfiles({ transact, players, events }) {
       };
     },
 
+    /** Those already asked stay listed, so that a row does not vanish under the finger. */
     async suggestions(user) {
       const viewer = await players.viewer(user);
       return (await events.playedWith(viewer))
-        .filter(({ id }) => viewer.relationship(id) === 'none')
+        .filter(({ id }) => id !== user.id && !viewer.isFriend(id))
         .slice(0, MAX_SUGGESTIONS)
         .map((other) => viewer.asPlayer(other));
     },
