@@ -5,6 +5,7 @@ import Fastify from 'fastify';
 import credentialRoutes, { signInRoutes } from './features/auth/routes.js';
 import blockRoutes from './features/blocks/routes.js';
 import chatRoutes, { chatFrames } from './features/chat/routes.js';
+import clubRoutes from './features/clubs/routes.js';
 import eventRoutes, { eventFrames } from './features/events/routes.js';
 import friendRoutes from './features/friends/routes.js';
 import moderationRoutes from './features/moderation/routes.js';
@@ -30,6 +31,7 @@ const PLAYER_ROUTES = [
   friendRoutes,
   eventRoutes,
   chatRoutes,
+  clubRoutes,
   profileRoutes,
   blockRoutes,
   moderationRoutes,

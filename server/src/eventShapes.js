@@ -13,6 +13,7 @@ const venueTime = z.string().describe("On the venue's clock, such as 2027-03-30T
 const listing = z.object({
   id: z.string(),
   type: z.enum(EVENT_TYPES),
+  clubId: z.string().nullable(),
   title: z.string(),
   startAt: isoInstant,
   endAt: isoInstant,
@@ -38,7 +39,6 @@ export const event = listing.extend({
   goingCount: z.int(),
   state: z.enum(EVENT_STATES),
   host: player.nullable(),
-  clubId: z.string().nullable(),
   seriesId: z.string().nullable(),
   isGoing: z.boolean(),
   isHost: z.boolean(),

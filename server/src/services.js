@@ -4,6 +4,7 @@ import { createQuotas } from './db/quotas.js';
 import { createAuth } from './features/auth/service.js';
 import { createBlocks } from './features/blocks/service.js';
 import { createChat } from './features/chat/service.js';
+import { createClubs } from './features/clubs/service.js';
 import { createEvents } from './features/events/service.js';
 import { createFriends } from './features/friends/service.js';
 import { createModeration } from './features/moderation/service.js';
@@ -27,6 +28,7 @@ const BUILDERS = {
   friends: createFriends,
   events: createEvents,
   chat: createChat,
+  clubs: createClubs,
   profiles: createProfiles,
   blocks: createBlocks,
   moderation: createModeration,

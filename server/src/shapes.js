@@ -1,4 +1,4 @@
-import { RELATIONSHIPS, SKILL_LEVELS, id } from '@local-chess/domain';
+import { RELATIONSHIPS, SKILL_LEVELS, id, sessionRule } from '@local-chess/domain';
 import { z } from 'zod';
 
 // Response shapes that several features share. A field that is not listed is never sent.
@@ -54,3 +54,16 @@ export const me = z.object({
 });
 
 export const toIso = (ms) => (ms == null ? null : new Date(ms).toISOString());
+
+export const club = z.object({
+  id: z.string(),
+  name: z.string(),
+  place,
+  hours: z.array(z.object({ weekday: z.int(), open: z.string(), close: z.string() })),
+  contactPhone: z.string().nullable(),
+  contactWebsite: z.string().nullable(),
+  verification: z.enum(['pending', 'verified', 'rejected']),
+  sessionRules: z.array(sessionRule),
+  isOrganiser: z.boolean(),
+  hasClaimed: z.boolean(),
+});

@@ -2,7 +2,7 @@ import { revisionCache } from '../db/revisionCache.js';
 import { sql } from 'kysely';
 
 // Who may see whom. Lists that are paged in SQL use `isNotBlocked`; everything that is shown
-// passes through a viewer, which holds one player's friends and blocks.
+// passes through a viewer, which holds one player's friends, blocks and clubs.
 
 /** SQL condition: no block stands, either way, between the viewer and the player in `column`. */
 export const isNotBlocked = (
@@ -30,6 +30,9 @@ async function loadCircles(executor, ids) {
     .unionAll(friendships('addresseeId', 'requesterId', 'incoming'))
     .unionAll(ties('blocks', 'blockerId', 'blockedId', sql.lit('blocked')))
     .unionAll(ties('blocks', 'blockedId', 'blockerId', sql.lit('blocked')))
+    .unionAll(
+      ties('organisers', 'userId', 'clubId', sql.lit('organiser')).where('state', '=', 'active'),
+    )
     .execute();
 
   const circles = new Map(ids.map((id) => [id, new Map()]));
@@ -38,7 +41,8 @@ async function loadCircles(executor, ids) {
 }
 
 class Viewer {
-  constructor(user, circle) {
+  constructor(user, circle, isModerator) {
+    this.isModerator = isModerator;
     this.id = user.id;
     this.user = user;
     this.circle = circle;
@@ -47,7 +51,13 @@ class Viewer {
   relationship = (userId) => (userId === this.id ? 'self' : (this.circle.get(userId) ?? 'none'));
   isFriend = (userId) => this.circle.get(userId) === 'friends';
   seesPlayer = (userId) => this.circle.get(userId) !== 'blocked';
-  seesEvent = (event) => !event.isHidden && this.seesPlayer(event.hostId);
+  organises = (clubId) => this.circle.get(clubId) === 'organiser';
+  hosts = (event) => event.hostId === this.id || this.organises(event.clubId);
+  seesClub = (clubId, isVerified) => isVerified || this.isModerator || this.organises(clubId);
+  seesEvent = (event) =>
+    !event.isHidden &&
+    this.seesPlayer(event.hostId) &&
+    this.seesClub(event.clubId, !event.isUnlisted);
 
   idsOf = (relationship) =>
     [...this.circle].filter(([, tie]) => tie === relationship).map(([id]) => id);
@@ -55,7 +65,7 @@ class Viewer {
   seesRsvp(attendee, event) {
     if (!this.seesPlayer(attendee.id)) return false;
     if (attendee.whoSeesRsvps === 'everyone' || this.isFriend(attendee.id)) return true;
-    return attendee.id === this.id || event.hostId === this.id;
+    return attendee.id === this.id || this.hosts(event);
   }
 
   /** All that this viewer may be told about a player. */
@@ -72,7 +82,9 @@ class Viewer {
   }
 }
 
-export function createVisibility() {
+export function createVisibility({ config }) {
+  const isModerator = ({ email, status }) =>
+    status === 'active' && config.moderatorEmails.includes(email);
   const circlesOf = revisionCache({
     load: loadCircles,
     maxSize: 500_000,
@@ -84,9 +96,11 @@ export function createVisibility() {
     async viewers(executor, users) {
       const revisions = users.map(({ id, circleRevision }) => ({ id, revision: circleRevision }));
       const circles = await circlesOf(executor, revisions);
-      return new Map(users.map((user) => [user.id, new Viewer(user, circles.get(user.id))]));
+      return new Map(
+        users.map((user) => [user.id, new Viewer(user, circles.get(user.id), isModerator(user))]),
+      );
     },
-    /** Must follow every change to a friendship or a block, in the same transaction. */
+    /** Must follow every change to a friendship, a block or an organiser, in the same transaction. */
     tiesChanged: (tx, userIds) =>
       tx
         .updateTable('users')

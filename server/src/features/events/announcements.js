@@ -47,14 +47,16 @@ export function createAnnouncements(parts) {
       going.map(({ userId }) => userId),
     );
     if (!change) return;
+    // A club speaks for itself, so its news also reaches a player who has a block with an organiser.
+    const from = event.clubId ? null : host;
     const detail = { title: event.title, ...change };
     await notifications.send(
       tx,
-      going.map(({ userId }) =>
-        noticeAbout(event, { userId, type: 'eventChange', from: host, detail }),
-      ),
+      going.map(({ userId }) => noticeAbout(event, { userId, type: 'eventChange', from, detail })),
     );
-    for (const { userId } of going.filter((rsvp) => rsvp.emailChanges && rsvp.userId !== host.id)) {
+    for (const { userId } of going.filter(
+      (rsvp) => rsvp.emailChanges && rsvp.userId !== host?.id,
+    )) {
       await jobs.add(tx, 'changeMail', { userId, eventId: event.id, detail });
     }
   }

@@ -66,10 +66,11 @@ export function createCards({ db, players }) {
 
   return {
     find,
-    /** Someone who was going still finds a hidden event, to learn that it is gone. */
+    /** Its host and those going still find a hidden event, to learn that it is gone. */
     async require(viewer, id) {
       const [card] = await find([id]);
-      const wasGoing = card?.going.some((attendee) => attendee.id === viewer.id);
+      const wasGoing =
+        card && (viewer.hosts(card) || card.going.some(({ id }) => id === viewer.id));
       const isKnown =
         card && (viewer.seesEvent(card) || (wasGoing && viewer.seesPlayer(card.hostId)));
       if (!isKnown) throw notFound('event');

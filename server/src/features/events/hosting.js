@@ -1,4 +1,11 @@
-import { MINUTE_MS, cellOf, eventState, isOpenState, skillsInOrder } from '@local-chess/domain';
+import {
+  MINUTE_MS,
+  cellOf,
+  eventChanges,
+  eventState,
+  isOpenState,
+  skillsInOrder,
+} from '@local-chess/domain';
 import { z } from 'zod';
 import { forbidden, invalid, notFound, parseOrRefuse } from '../../errors.js';
 import { requireActive } from '../players/service.js';
@@ -16,7 +23,7 @@ const isSameSpot = (a, b) =>
 export function createHosting({ clock, places, joining, posting, announcements }) {
   const asHost = (change) =>
     joining.onEvent((tx, viewer, event, input) => {
-      if (event.hostId !== viewer.id) throw forbidden('Only the host can do that.');
+      if (!viewer.hosts(event)) throw forbidden('Only the host can do that.');
       return change(tx, viewer, event, input);
     });
 
@@ -69,8 +76,13 @@ export function createHosting({ clock, places, joining, posting, announcements }
     const oldPlace = await placeOf(tx, date);
     const place = newPlace ?? oldPlace;
     const startAt = moveStart(date, oldPlace);
-    if (startAt !== date.startAt) requireGoodStart(input, startAt, clock.now());
+    if (startAt !== date.startAt) requireGoodStart(input, startAt, clock.now(), date.type);
     const endAt = startAt + (durationMin ? durationMin * MINUTE_MS : date.endAt - date.startAt);
+    await applyEdit(tx, host, date, { fields, place, startAt, endAt });
+  }
+
+  async function applyEdit(tx, host, date, { fields, place, startAt, endAt }) {
+    const oldPlace = await placeOf(tx, date);
     const hasMoved =
       startAt !== date.startAt || endAt !== date.endAt || !isSameSpot(place, oldPlace);
 
@@ -98,8 +110,22 @@ export function createHosting({ clock, places, joining, posting, announcements }
     if (hasMoved && date.seriesId) await announcements.lastOfSeries(tx, edited);
   }
 
+  async function cancelDate(tx, host, date, reason) {
+    await queries.updateEvents(tx, [date.id], {
+      isCancelled: 1,
+      cancelReason: reason,
+      sequence: date.sequence + 1,
+    });
+    await queries.touchCells(tx, [date.cell]);
+    await announcements.toAttendees(tx, date, host, { change: 'cancelled', text: reason });
+  }
+
   return {
+    applyEdit,
+    cancelDate,
+
     edit: asHost(async (tx, host, event, input) => {
+      parseOrRefuse(eventChanges(event.type), input);
       requireActive(host.user);
       joining.requireOpen(event);
       const oldPlace = await placeOf(tx, event);
@@ -113,14 +139,7 @@ export function createHosting({ clock, places, joining, posting, announcements }
 
     cancel: asHost(async (tx, host, event, { reason = '', scope }) => {
       for (const date of await datesInScope(tx, event, scope)) {
-        if (date.isCancelled) continue;
-        await queries.updateEvents(tx, [date.id], {
-          isCancelled: 1,
-          cancelReason: reason,
-          sequence: date.sequence + 1,
-        });
-        await queries.touchCells(tx, [date.cell]);
-        await announcements.toAttendees(tx, date, host, { change: 'cancelled', text: reason });
+        if (!date.isCancelled) await cancelDate(tx, host, date, reason);
       }
     }),
 

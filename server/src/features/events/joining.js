@@ -28,7 +28,7 @@ function arrivalNotices(viewer, event) {
     noticeAbout(event, { userId, type, from: viewer, onceKey: `${type} ${viewer.id} ${event.id}` });
   return [
     ...distinct([event.hostId]).map(tell('newAttendee')),
-    ...viewer.idsOf('friends').map(tell('friendRsvp')),
+    ...(event.isUnlisted ? [] : viewer.idsOf('friends')).map(tell('friendRsvp')),
   ];
 }
 

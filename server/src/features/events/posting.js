@@ -10,6 +10,8 @@ import { addDays, toInstant, venueClock } from './venueTime.js';
 const REPEATED = [
   'type',
   'hostId',
+  'clubId',
+  'isUnlisted',
   'seriesId',
   'placeId',
   'cell',
@@ -26,8 +28,8 @@ const REPEATED = [
 export const startOf = ({ startAt, startLocal }, timeZone) =>
   startLocal ? toInstant(startLocal, timeZone) : Date.parse(startAt);
 
-export function requireGoodStart(input, startAt, now) {
-  const problem = startProblem(startAt, now);
+export function requireGoodStart(input, startAt, now, type) {
+  const problem = startProblem(startAt, now, type);
   if (problem) throw invalid({ [input.startLocal ? 'startLocal' : 'startAt']: problem });
 }
 
@@ -77,50 +79,56 @@ export function createPosting({ transact, clock, quotas, players, places, announ
     if (dates[0].seriesId) await announcements.lastOfSeries(tx, dates.at(-1));
   }
 
+  /** Returns the id of the first date. `kind` is `{type, clubId, isUnlisted, place?}`. */
+  async function postIn(tx, host, input, kind) {
+    const { id = randomUUID(), weeks = 1, hostIsPlaying = false } = input;
+    const [earlier] = await queries.eventsById(tx, [id]);
+    if (earlier && earlier.hostId !== host.id) throw conflict('This id is taken.');
+    if (earlier) return id;
+
+    const place = kind.place || (await places.resolve(tx, host.id, input.place));
+    const startAt = startOf(input, place.timeZone);
+    requireGoodStart(input, startAt, clock.now(), kind.type);
+    const seriesId = weeks > 1 ? id : null;
+    const columns = {
+      ...asColumns(input),
+      ...kind,
+      hostId: host.id,
+      seriesId,
+      placeId: place.id,
+      cell: cellOf(place),
+    };
+    const model = {
+      description: '',
+      venueHasBoards: 0,
+      ...columns,
+      startAt,
+      endAt: startAt + input.durationMin * MINUTE_MS,
+    };
+
+    const local = input.startLocal ?? venueClock(model, place.timeZone).startLocal;
+    const later = weeklyStarts(local, place.timeZone, weeks - 1);
+    const fitting = 1 + later.filter((start) => !startProblem(start, clock.now())).length;
+    if (fitting < weeks)
+      throw invalid({ weeks: `From that date, only ${fitting} can be posted yet.` });
+
+    const dates = [
+      { ...repeatAt(model, startAt), id },
+      ...later.map((start) => repeatAt(model, start)),
+    ];
+    await publish(tx, host, dates, hostIsPlaying);
+    if (!kind.clubId) await announcements.posted(tx, dates[0], place);
+    return id;
+  }
+
   return {
-    /** Returns the id of the first date. */
+    postIn,
+
     post: (user, input) =>
       transact(async (tx) => {
-        const { id = randomUUID(), weeks = 1, hostIsPlaying = false } = input;
         const host = (await players.lock(tx, [user.id])).get(user.id);
         requireActive(host.user);
-        const [earlier] = await queries.eventsById(tx, [id]);
-        if (earlier && earlier.hostId !== user.id) throw conflict('This id is taken.');
-        if (earlier) return id;
-
-        const place = await places.resolve(tx, user.id, input.place);
-        const startAt = startOf(input, place.timeZone);
-        requireGoodStart(input, startAt, clock.now());
-        const seriesId = weeks > 1 ? id : null;
-        const columns = {
-          ...asColumns(input),
-          type: 'meetup',
-          hostId: user.id,
-          seriesId,
-          placeId: place.id,
-          cell: cellOf(place),
-        };
-        const model = {
-          description: '',
-          venueHasBoards: 0,
-          ...columns,
-          startAt,
-          endAt: startAt + input.durationMin * MINUTE_MS,
-        };
-
-        const local = input.startLocal ?? venueClock(model, place.timeZone).startLocal;
-        const later = weeklyStarts(local, place.timeZone, weeks - 1);
-        const fitting = 1 + later.filter((start) => !startProblem(start, clock.now())).length;
-        if (fitting < weeks)
-          throw invalid({ weeks: `From that date, only ${fitting} can be posted yet.` });
-
-        const dates = [
-          { ...repeatAt(model, startAt), id },
-          ...later.map((start) => repeatAt(model, start)),
-        ];
-        await publish(tx, host, dates, hostIsPlaying);
-        await announcements.posted(tx, dates[0], place);
-        return id;
+        return postIn(tx, host, input, { type: 'meetup', clubId: null, isUnlisted: 0 });
       }),
 
     async extend(tx, host, event) {

@@ -3,9 +3,10 @@ import { toIso } from '../../shapes.js';
 
 const PREVIEW_SIZE = 5;
 
-/** A hidden event keeps its time, and none of the host's words. */
+/** An event that is hidden, or whose club is under review, keeps its time, and none of the host's words. */
 const withoutText = (card) => ({
   ...card,
+  isHidden: 1,
   title: RSVP_REFUSALS.hidden,
   description: '',
   hostNote: '',
@@ -20,7 +21,7 @@ function attendeesFor(viewer, card) {
 }
 
 export function asEvent(viewer, stored, now) {
-  const card = stored.isHidden ? withoutText(stored) : stored;
+  const card = viewer.seesEvent(stored) ? stored : withoutText(stored);
   const attendees = attendeesFor(viewer, card);
   const asPlayer = (player) => viewer.asPlayer(player);
   return {
@@ -30,7 +31,7 @@ export function asEvent(viewer, stored, now) {
     changedAt: toIso(card.changedAt),
     state: eventState(card, now),
     host: card.host ? asPlayer(card.host) : null,
-    isHost: card.hostId === viewer.id,
+    isHost: viewer.hosts(card),
     isGoing: attendees.some(({ id }) => id === viewer.id),
     friendsGoing: attendees.filter(({ id }) => viewer.isFriend(id)).map(asPlayer),
     attendeePreview: attendees.slice(0, PREVIEW_SIZE).map(asPlayer),

@@ -68,6 +68,7 @@ export const listedInCells = (db, cells, now) =>
       'events.id',
       'events.cell',
       'type',
+      'clubId',
       'hostId',
       'title',
       'startAt',
@@ -81,6 +82,7 @@ export const listedInCells = (db, cells, now) =>
     .where('endAt', '>', now)
     .where('isCancelled', '=', 0)
     .where('isHidden', '=', 0)
+    .where('isUnlisted', '=', 0)
     .execute();
 
 export const seriesFrom = (db, { seriesId, startAt }) =>
@@ -162,3 +164,43 @@ export const recentPlaceIds = (db, hostId, limit) =>
 
 export const upcomingHostedBy = (db, hostId, now) =>
   hostedBy(db, hostId).where('endAt', '>', now).execute();
+
+export const upcomingOfClub = (db, clubId, now) =>
+  db
+    .selectFrom('events')
+    .select('id')
+    .where('clubId', '=', clubId)
+    .where('endAt', '>', now)
+    .orderBy('startAt')
+    .execute();
+
+export const insertMissingSessions = (tx, rows) =>
+  tx
+    .insertInto('events')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const markClubUnlisted = (tx, clubId, isUnlisted) =>
+  tx
+    .updateTable('events')
+    .set({ isUnlisted, ...nextRevision })
+    .where('clubId', '=', clubId)
+    .where('isUnlisted', '!=', isUnlisted)
+    .returning('cell')
+    .execute();
+
+export const visitorsOfClub = (db, clubId) =>
+  db
+    .selectFrom('events')
+    .innerJoin('rsvps', 'rsvps.eventId', 'events.id')
+    .select('userId')
+    .distinct()
+    .where((eb) => eb.and({ clubId, state: 'going' }))
+    .execute();
+
+export const renewEventsAt = (tx, placeId) =>
+  tx.updateTable('events').set(nextRevision).where('placeId', '=', placeId).execute();
+
+export const deleteNoticesAbout = (tx, eventId) =>
+  tx.deleteFrom('notices').where('eventId', '=', eventId).execute();

@@ -101,7 +101,8 @@ export default function eventRoutes(app, { events, players }) {
   );
   change(
     'PATCH /events/:id',
-    { summary: 'Edit my meetup', body: eventChanges('meetup') },
+    // The widest limits: the service holds each type of event to its own.
+    { summary: 'Edit my event', body: eventChanges('tournament') },
     events.edit,
   );
   change(

@@ -1,12 +1,14 @@
 import { chunks } from '../../db/batched.js';
 import { createAnnouncements } from './announcements.js';
 import { createCards } from './cards.js';
+import { createClubEvents } from './clubEvents.js';
 import { createHosting } from './hosting.js';
 import { createJoining } from './joining.js';
 import { createNearby } from './nearby.js';
 import { createPosting } from './posting.js';
 import * as queries from './queries.js';
 import { createReading } from './reading.js';
+import { createTakedown } from './takedown.js';
 
 export function createEvents(services) {
   const cards = createCards(services);
@@ -14,13 +16,17 @@ export function createEvents(services) {
   const parts = { ...services, cards, announcements };
   const joining = createJoining(parts);
   const posting = createPosting(parts);
+  const hosting = createHosting({ ...parts, joining, posting });
 
   return {
     ...createNearby(parts),
     ...createReading(parts),
-    ...createHosting({ ...parts, joining, posting }),
+    ...createClubEvents({ ...parts, hosting }),
+    ...createTakedown({ ...parts, joining, hosting }),
+    ...hosting,
     ...joining,
     post: posting.post,
+    postIn: posting.postIn,
 
     /** Cards hold a player's name, city, level and privacy, so a change to those renews them. */
     async playerChanged(tx, userId) {

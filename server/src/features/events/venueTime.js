@@ -38,3 +38,6 @@ export function venueClock({ startAt, endAt }, timeZone) {
   const { local: startLocal, zoneName } = readClock(startAt, timeZone);
   return { startLocal, endLocal: readClock(endAt, timeZone).local, zoneName };
 }
+
+/** 0 is Sunday. */
+export const weekdayOf = (date) => Temporal.PlainDate.from(date).dayOfWeek % 7;

@@ -16,7 +16,14 @@ const notice = z.object({
   eventId: z.string().optional(),
   actor: player.nullable(),
   detail: z
-    .object({ title: z.string(), change: z.string(), from: plan, to: plan, text: z.string() })
+    .object({
+      title: z.string(),
+      clubId: z.string(),
+      change: z.string(),
+      from: plan,
+      to: plan,
+      text: z.string(),
+    })
     .partial(),
   createdAt: isoInstant,
   readAt: isoInstant.nullable(),

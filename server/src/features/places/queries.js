@@ -79,3 +79,28 @@ export const withdrawPin = (db, id) =>
     .where('id', '=', id)
     .where('source', '=', 'pin')
     .execute();
+
+/** Blanks a pin and blurs its position, unless a club, a host or a coming event still stands on it. */
+export async function forgetPin(db, id, now) {
+  const uses = (table) => db.selectFrom(table).select(`${table}.id`).where('placeId', '=', id);
+  const liveEvents = uses('events').where((eb) =>
+    eb.or([eb('hostId', 'is not', null), eb('endAt', '>', now)]),
+  );
+  const pin = await db
+    .selectFrom('places')
+    .select(['lat', 'lng', 'cityName'])
+    .where((eb) => eb.and({ id, source: 'pin' }))
+    .where(({ and, exists, not }) => and([not(exists(uses('clubs'))), not(exists(liveEvents))]))
+    .executeTakeFirst();
+  if (!pin) return;
+  const blurred = { lat: Math.round(pin.lat * 10) / 10, lng: Math.round(pin.lng * 10) / 10 };
+  const blank = { name: pin.cityName, address: '', searchKey: '', isWithdrawn: 1 };
+  await db
+    .updateTable('places')
+    .set({ ...blurred, ...blank })
+    .where('id', '=', id)
+    .execute();
+}
+
+export const pinsOf = (db, authorId) =>
+  db.selectFrom('places').select('id').where('authorId', '=', authorId).execute();

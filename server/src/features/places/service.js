@@ -6,7 +6,9 @@ import {
   findOfferedPins,
   findPinsAround,
   findUsablePlace,
+  forgetPin,
   insertPlace,
+  pinsOf,
   toPlace,
   withdrawPin,
 } from './queries.js';
@@ -102,5 +104,7 @@ export function createPlaces({ db, gazetteer, clock }) {
 
     /** Drops a pin from search, for when a moderator hides what was posted there. */
     withdraw: withdrawPin,
+    forgetPin,
+    pinsOf,
   };
 }

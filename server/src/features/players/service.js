@@ -2,6 +2,7 @@ import { cellOf, foldText } from '@local-chess/domain';
 import { byId, distinct } from '../../db/batched.js';
 import { forbidden, invalid, notFound, suspended } from '../../errors.js';
 import { NAME_CURSOR, readCursor, toPage } from '../../paging.js';
+import { topics } from '../../realtime/bus.js';
 import * as queries from './queries.js';
 
 export const isOnboarded = (user) => Boolean(user?.displayName && user.cityId);
@@ -16,7 +17,7 @@ export function requireActive(user) {
   if (user.status === 'suspended') throw suspended();
 }
 
-export function createPlayers({ db, gazetteer, visibility, config }) {
+export function createPlayers({ db, bus, gazetteer, visibility, config }) {
   const find = async (ids, executor = db) =>
     (await queries.usersById(executor, distinct(ids))).filter(isOnboarded);
 
@@ -49,6 +50,11 @@ export function createPlayers({ db, gazetteer, visibility, config }) {
       const user = byId(await find([id])).get(id);
       if (!user || !viewer.seesPlayer(id)) throw notFound('player');
       return user;
+    },
+
+    async setStatus(tx, id, status) {
+      if (!(await queries.updateUser(tx, id, { status }))) throw notFound('player');
+      bus.send(tx, topics.user(id), { type: 'account:changed' });
     },
 
     asMe: (user) => ({
