@@ -49,6 +49,7 @@ export const QUOTAS = {
   newThreads: { max: 20, windowMs: DAY_MS },
   friendRequests: { max: 50, windowMs: DAY_MS },
   posts: { max: 30, windowMs: DAY_MS },
+  ratingLookups: { max: 30, windowMs: DAY_MS },
   reports: { max: 50, windowMs: DAY_MS },
   nearbyNotices: { max: 3, windowMs: DAY_MS },
 };

@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
+import accountRoutes from './features/account/routes.js';
 import credentialRoutes, { signInRoutes } from './features/auth/routes.js';
 import blockRoutes from './features/blocks/routes.js';
 import chatRoutes, { chatFrames } from './features/chat/routes.js';
@@ -12,6 +13,7 @@ import moderationRoutes from './features/moderation/routes.js';
 import notificationRoutes from './features/notifications/routes.js';
 import placeRoutes from './features/places/routes.js';
 import profileRoutes from './features/profiles/routes.js';
+import ratingRoutes from './features/ratings/routes.js';
 import { sendFailure } from './http/failures.js';
 import { guard, limitRate } from './http/guards.js';
 import { applySchemas } from './http/schemas.js';
@@ -33,6 +35,8 @@ const PLAYER_ROUTES = [
   chatRoutes,
   clubRoutes,
   profileRoutes,
+  ratingRoutes,
+  accountRoutes,
   blockRoutes,
   moderationRoutes,
 ];

@@ -23,6 +23,10 @@ const settings = z.object({
   MAPBOX_TOKEN: setting(
     z.string().startsWith('pk.', 'must be a public token, starting with pk.').optional(),
   ),
+  LICHESS_URL: address(/^https?$/, 'https://lichess.org'),
+  CHESSCOM_URL: address(/^https?$/, 'https://api.chess.com'),
+  TERMS_URL: address(/^https?$/, 'https://chess.example.org/terms'),
+  CONTACT_EMAIL: setting(email.optional()),
   MODERATOR_EMAILS: commaList(email),
   TRUSTED_PROXIES: commaList(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
 });
@@ -50,6 +54,10 @@ export function readConfig(flags, env) {
     mailFrom: given.MAIL_FROM,
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, ''),
     mapboxToken: given.MAPBOX_TOKEN,
+    lichessUrl: given.LICHESS_URL ?? 'https://lichess.org',
+    chesscomUrl: given.CHESSCOM_URL ?? 'https://api.chess.com',
+    termsUrl: given.TERMS_URL,
+    contactEmail: given.CONTACT_EMAIL,
     moderatorEmails: given.MODERATOR_EMAILS ?? [],
     trustedProxies: given.TRUSTED_PROXIES,
   };

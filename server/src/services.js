@@ -1,6 +1,7 @@
 import { openDatabase } from './db/index.js';
 import { createJobs } from './db/jobs.js';
 import { createQuotas } from './db/quotas.js';
+import { createAccount } from './features/account/service.js';
 import { createAuth } from './features/auth/service.js';
 import { createBlocks } from './features/blocks/service.js';
 import { createChat } from './features/chat/service.js';
@@ -12,6 +13,7 @@ import { createNotifications } from './features/notifications/service.js';
 import { createPlaces } from './features/places/service.js';
 import { createPlayers } from './features/players/service.js';
 import { createProfiles } from './features/profiles/service.js';
+import { createRatings } from './features/ratings/service.js';
 import { createBus } from './realtime/bus.js';
 import { createVisibility } from './visibility/index.js';
 
@@ -26,10 +28,12 @@ const BUILDERS = {
   places: createPlaces,
   notifications: createNotifications,
   friends: createFriends,
+  ratings: createRatings,
   events: createEvents,
   chat: createChat,
   clubs: createClubs,
   profiles: createProfiles,
+  account: createAccount,
   blocks: createBlocks,
   moderation: createModeration,
 };

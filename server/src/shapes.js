@@ -1,4 +1,4 @@
-import { RELATIONSHIPS, SKILL_LEVELS, id, sessionRule } from '@local-chess/domain';
+import { RATING_SOURCES, RELATIONSHIPS, SKILL_LEVELS, id, sessionRule } from '@local-chess/domain';
 import { z } from 'zod';
 
 // Response shapes that several features share. A field that is not listed is never sent.
@@ -66,4 +66,13 @@ export const club = z.object({
   sessionRules: z.array(sessionRule),
   isOrganiser: z.boolean(),
   hasClaimed: z.boolean(),
+});
+
+export const ratingLink = z.object({
+  source: z.enum(RATING_SOURCES),
+  handle: z.string(),
+  ratings: z.record(z.string(), z.int()),
+  provisional: z.array(z.string()).describe('The time controls whose rating is provisional'),
+  fetchedAt: isoInstant.nullable(),
+  isPrivate: z.boolean(),
 });

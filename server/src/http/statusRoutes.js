@@ -4,6 +4,8 @@ import { route } from './routes.js';
 const publicSettings = z.object({
   mapboxToken: z.string().nullable(),
   publicUrl: z.string().nullable(),
+  termsUrl: z.string().nullable(),
+  contactEmail: z.string().nullable(),
   codeDelivery: z.enum(['email', 'terminal', 'stand-in']),
   canSendMail: z.boolean(),
   isDemo: z.boolean(),
@@ -23,6 +25,8 @@ export default function statusRoutes(app, { config, mailer }) {
     () => ({
       mapboxToken: config.mapboxToken ?? null,
       publicUrl: config.publicUrl ?? null,
+      termsUrl: config.termsUrl ?? null,
+      contactEmail: config.contactEmail ?? null,
       codeDelivery: config.standIn ? 'stand-in' : mailer ? 'email' : 'terminal',
       canSendMail: Boolean(mailer),
       isDemo: config.isDemo,

@@ -9,12 +9,24 @@ import { openSocket } from './socket.js';
 export const BERLIN = 2950159;
 export const BERLIN_CAFE = { name: 'Test café', address: 'Teststraße 1', lat: 52.52, lng: 13.405 };
 
+// fetch refuses port 9 without connecting, so no test can reach a real provider by accident.
+export const NOWHERE = 'http://127.0.0.1:9';
+
 const gazetteer = await openGazetteer({ onProgress() {} });
 
 /** A real server on an empty database, with a clock that stands still until a test moves it. */
 export async function startWorld(t, { now = '2027-01-06T12:00:00Z', ...settings } = {}) {
   const database = await scratchDatabase();
-  const config = readConfig({ standIn: true, ...database.settings, ...settings }, {});
+  const config = readConfig(
+    {
+      standIn: true,
+      LICHESS_URL: NOWHERE,
+      CHESSCOM_URL: NOWHERE,
+      ...database.settings,
+      ...settings,
+    },
+    {},
+  );
   let time = Date.parse(now);
   const clock = {
     now: () => time,

@@ -5,6 +5,7 @@ import * as shapes from '../../shapes.js';
 import { event } from '../../eventShapes.js';
 
 const profile = shapes.player.extend({
+  ratings: z.array(shapes.ratingLink),
   hostedCount: z.int(),
   mutualFriends: shapes.players,
   mutualEvents: z.array(event),

@@ -1,6 +1,6 @@
 const MAX_SUGGESTIONS = 20;
 
-export function createProfiles({ transact, players, events }) {
+export function createProfiles({ transact, players, ratings, events }) {
   return {
     update: (user, changes) =>
       transact(async (tx) => {
@@ -19,6 +19,7 @@ export function createProfiles({ transact, players, events }) {
       return {
         ...viewer.asPlayer(other),
         ...(await events.countHosted(id)),
+        ratings: await ratings.shownTo(user.id, id),
         mutualFriends: mutualFriends.map((friend) => viewer.asPlayer(friend)),
         mutualEvents: isMe ? [] : await events.mutual(viewer, id),
       };

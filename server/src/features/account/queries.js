@@ -1,0 +1,44 @@
+import { containsText } from '../../db/textSearch.js';
+
+/** Deletes the user, which cascades, and the rows that name them without a foreign key. */
+export async function eraseUser(tx, { id, email }) {
+  const messageIds = tx
+    .selectFrom('messages')
+    .select('id')
+    .where((eb) => eb.or({ senderId: id, recipientId: id }));
+  await tx
+    .deleteFrom('reports')
+    .where((eb) => eb.or([eb('targetId', '=', id), eb('targetId', 'in', messageIds)]))
+    .execute();
+  await tx.deleteFrom('moderationLog').where('targetId', '=', id).execute();
+  await tx.deleteFrom('quotaUses').where('subject', 'in', [id, email]).execute();
+  await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
+  await tx.deleteFrom('jobs').where(containsText('payload', id)).execute();
+  await tx.deleteFrom('users').where('id', '=', id).execute();
+}
+
+// What a player gave us, by name: the table, the column that names them, and the columns to hand out.
+const SUPPLIED = {
+  hostedEvents: [
+    'events',
+    'hostId',
+    'id type title description placeId startAt endAt timeControl skillMin skillMax capacity hostNote cancelReason',
+  ],
+  pinnedPlaces: ['places', 'authorId', 'id name address lat lng'],
+  rsvps: ['rsvps', 'userId', 'eventId state bringsSet bringsClock note createdAt'],
+  sentMessages: ['messages', 'senderId', 'id conversationId text sentAt'],
+  clubs: ['organisers', 'userId', 'clubId state note'],
+  reports: ['reports', 'reporterId', 'targetType reason createdAt'],
+};
+
+export async function suppliedBy(db, userId) {
+  const lists = {};
+  for (const [name, [table, owner, columns]] of Object.entries(SUPPLIED)) {
+    lists[name] = await db
+      .selectFrom(table)
+      .select(columns.split(' '))
+      .where(owner, '=', userId)
+      .execute();
+  }
+  return lists;
+}
