@@ -14,4 +14,8 @@ export const DATA_CREDITS = [
     use: 'Time zone boundaries, through timezone-boundary-builder. Open Database License.',
     url: 'https://www.openstreetmap.org/copyright',
   },
+  {
+    name: 'Starter venues',
+    use: 'Compiled by a language model from general knowledge. Positions are approximate.',
+  },
 ];

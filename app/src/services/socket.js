@@ -1,4 +1,5 @@
 import { currentAccessToken, onTokenRenewed, renewAccessToken } from './auth/tokens';
+import { recheckConnectivity } from './connectivity';
 import { serverUrl } from './serverAddress';
 import { createSocketClient } from './socketClient';
 
@@ -6,6 +7,7 @@ export const socket = createSocketClient({
   openSocket: () => new WebSocket(`${serverUrl().replace(/^http/, 'ws')}/ws`),
   getToken: currentAccessToken,
   renewToken: renewAccessToken,
+  onLost: recheckConnectivity,
 });
 
 onTokenRenewed(socket.presentToken);

@@ -25,7 +25,7 @@ function parseFrame(text) {
 }
 
 /** A socket that signs itself in and keeps itself connected between `start` and `stop`. */
-export function createSocketClient({ openSocket, getToken, renewToken }) {
+export function createSocketClient({ openSocket, getToken, renewToken, onLost }) {
   const frameListeners = new Set();
   const readyListeners = new Set();
   // One attempt to connect. Callbacks of an attempt that is no longer this one do nothing.
@@ -47,6 +47,7 @@ export function createSocketClient({ openSocket, getToken, renewToken }) {
 
   function retryLater() {
     hangUp();
+    onLost?.();
     retryTimer = setTimeout(connect, reconnectDelay(failures++));
   }
 

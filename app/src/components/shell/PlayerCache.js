@@ -6,7 +6,9 @@ import { createQueryClient, persistOptionsFor } from '../../services/queryCache'
 export default function PlayerCache({ userId, children }) {
   const [client] = useState(createQueryClient);
   const [persistOptions] = useState(() => persistOptionsFor(userId));
-  useEffect(() => () => client.clear(), [client]);
+  // Clearing waits until the provider has stopped saving, or closing the app would empty the copy
+  // on the device too.
+  useEffect(() => () => queueMicrotask(() => client.clear()), [client]);
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
       {children}
