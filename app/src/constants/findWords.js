@@ -14,7 +14,7 @@ export const findWords = {
   areaTitle: 'Look somewhere else',
   areaHint: (home) => `Your home city stays ${home}.`,
   useLocation: 'Use my location',
-  useLocationHint: 'Blurred to about a kilometre, and never stored',
+  useLocationHint: 'Approximate, and never stored',
   backTo: (home) => `Back to ${home}`,
   noLocation: 'Your location is not available.',
   locationExplained: (city) =>

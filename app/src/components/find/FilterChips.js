@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { LISTING_TYPE_OPTIONS, SKILL_OPTIONS, TIME_CONTROL_OPTIONS } from '../../constants/chess';
 import { findWords } from '../../constants/findWords';
 import { hasFilters, useFilters } from '../../stores/filters';
-import { space } from '../../theme';
+import { space, useTheme } from '../../theme';
 import Chip from '../common/Chip';
 import OptionsChip from './OptionsChip';
 
@@ -16,10 +16,12 @@ const weekEnd = (now) =>
   endOfThisWeek(now).toLocaleDateString(undefined, { day: 'numeric', month: 'short' });
 
 export default function FilterChips({ now }) {
+  const { colors } = useTheme();
   const { filters, setFilters, clearFilters } = useFilters();
   return (
     <ScrollView
       horizontal
+      style={[styles.strip, { borderColor: colors.border }]}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
@@ -64,6 +66,7 @@ export default function FilterChips({ now }) {
 }
 
 const styles = StyleSheet.create({
+  strip: { borderBottomWidth: StyleSheet.hairlineWidth },
   row: {
     alignItems: 'center',
     gap: space.sm,

@@ -1,4 +1,4 @@
-import { isUnderWay } from '@local-chess/domain';
+import { distanceKm, isUnderWay } from '@local-chess/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { mapWords } from '../../constants/mapWords';
@@ -15,6 +15,9 @@ const CITY_ZOOM = 10.6;
 const CLOSEST_OPENING_ZOOM = 11.5;
 /** Room at the edges for captions and the floating buttons. */
 const MARGIN = { width: 130, height: 200 };
+
+const isSamePlace = (a, b) => distanceKm(a, b) < 0.01;
+const isSameView = (a, b) => isSamePlace(a, b) && Math.abs(a.zoom - b.zoom) < 0.01;
 
 function openingCamera(origin, pins, { width, height }) {
   const center = { lat: origin.lat, lng: origin.lng };
@@ -37,17 +40,20 @@ function describe(marker, now) {
 }
 
 /**
- * The clustered pins around `origin`, on a map of the given `size`. It frames them afresh each
- * time that `framing` changes, and otherwise leaves the view where the player put it.
+ * The clustered pins around `origin`, on a map of the given `size`. `total` counts the pins before
+ * filtering: when it changes they are framed afresh, unless the player has moved the map.
  */
-export default function EventsMap({ origin, pins, framing, size, now, onOpen, onLocate }) {
+export default function EventsMap({ origin, pins, total, size, now, onOpen, onLocate }) {
   const camera = useMapCamera(() => openingCamera(origin, pins, size));
-  const [framed, setFramed] = useState(framing);
+  const [framed, setFramed] = useState({ origin, total, camera: camera.current });
   const [choices, setChoices] = useState(null);
 
-  if (framed !== framing) {
-    setFramed(framing);
-    camera.jumpTo(openingCamera(origin, pins, size));
+  const isElsewhere = !isSamePlace(framed.origin, origin);
+  if (isElsewhere || framed.total !== total) {
+    const isUntouched = isSameView(framed.camera, camera.current);
+    const next = isElsewhere || isUntouched ? openingCamera(origin, pins, size) : null;
+    setFramed({ origin, total, camera: next ?? framed.camera });
+    if (next) camera.jumpTo(next);
   }
 
   const clusters = useMemo(() => clusterPins(pins), [pins]);

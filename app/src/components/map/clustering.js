@@ -1,7 +1,9 @@
 import Supercluster from 'supercluster';
 import { boundsOf, MAX_ZOOM, WORLD_POINTS } from './projection';
 
-const CLUSTER_RADIUS = 60;
+const CLUSTER_RADIUS = 54;
+/** Clusters exist for whole zooms only. Parting them a little early shows more pins. */
+const levelOf = ({ zoom }) => Math.floor(zoom + 0.3);
 /** Markers a screen away are drawn too, so that a drag does not uncover an empty map. */
 const SCREENS_DRAWN = 3;
 
@@ -51,7 +53,7 @@ export function clusterPins(pins) {
   return {
     markersAround(camera, { width, height }) {
       const area = { width: width * SCREENS_DRAWN, height: height * SCREENS_DRAWN };
-      return index.getClusters(boundsOf(camera, area), Math.floor(camera.zoom)).map(toMarker);
+      return index.getClusters(boundsOf(camera, area), levelOf(camera)).map(toMarker);
     },
 
     /** `{camera}` to move to, or the `{pins}` to open. */

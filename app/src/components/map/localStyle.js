@@ -60,7 +60,7 @@ export function localStyle(scenery, colors) {
         paint: {
           'text-color': ['get', 'color'],
           'text-halo-color': colors.halo,
-          'text-halo-width': 1.5,
+          'text-halo-width': 1,
         },
       },
     ],

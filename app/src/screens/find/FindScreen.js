@@ -88,7 +88,7 @@ export default function FindScreen({ navigation }) {
           <EventsMap
             origin={origin}
             pins={map.pins}
-            framing={`${origin.lat},${origin.lng},${map.total > 0}`}
+            total={map.total}
             size={size}
             now={now}
             onOpen={({ id }) => navigation.navigate('Event', { id })}
