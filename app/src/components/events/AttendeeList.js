@@ -40,8 +40,7 @@ export default function AttendeeList({ event }) {
   const [isUnfolded, setUnfolded] = useState(false);
   const state = stateNow(event, useNow());
   const { attendees, goingCount } = event;
-  const friendsFirst = [...attendees].sort((a, b) => b.isFriend - a.isFriend);
-  const shown = isUnfolded ? friendsFirst : friendsFirst.slice(0, FOLDED_ROWS);
+  const shown = isUnfolded ? attendees : attendees.slice(0, FOLDED_ROWS);
   // Private RSVPs and blocked players are counted, never named.
   const unlisted = goingCount - attendees.length;
 
@@ -56,7 +55,7 @@ export default function AttendeeList({ event }) {
   return (
     <Section flush icon="people-outline" title={words.title}>
       <SkillSpread spread={event.skillSpread} style={styles.inset} />
-      <View role="list" aria-label={words.title}>
+      <View role="list" aria-label={words.title} style={shown.length > 0 && styles.inset}>
         {shown.map((player) => (
           <Attendee key={player.id} player={player} right={actionFor(player)} />
         ))}
@@ -83,9 +82,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.sm,
-    paddingLeft: 78,
-    paddingRight: space.lg,
-    paddingBottom: space.md,
+    // Under the name, clear of the avatar.
+    paddingLeft: 62,
+    paddingBottom: space.sm,
   },
   note: { width: '100%' },
 });

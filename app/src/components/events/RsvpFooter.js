@@ -29,10 +29,9 @@ export default function RsvpFooter({ event }) {
   const line = rsvp.obstacle ?? (event.isGoing ? words.going : null);
   return (
     <View style={styles.footer}>
-      {rsvp.refusal === 'full' ? <SeatAlertSwitch event={event} /> : null}
       {line ? (
         <AppText
-          center
+          center={rsvp.refusal !== 'full'}
           aria-live="polite"
           variant="smallStrong"
           tone={rsvp.obstacle ? 'muted' : 'success'}
@@ -40,6 +39,7 @@ export default function RsvpFooter({ event }) {
           {line}
         </AppText>
       ) : null}
+      {rsvp.refusal === 'full' ? <SeatAlertSwitch event={event} /> : null}
       <RsvpButton event={event} rsvp={rsvp} />
     </View>
   );

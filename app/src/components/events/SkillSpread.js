@@ -40,7 +40,7 @@ export default function SkillSpread({ spread, style }) {
 }
 
 const styles = StyleSheet.create({
-  spread: { gap: space.sm },
+  spread: { gap: space.sm, paddingTop: space.sm },
   bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: 4, overflow: 'hidden' },
   key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

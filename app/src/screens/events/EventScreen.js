@@ -25,7 +25,10 @@ const words = eventWords.detail;
 
 function LoadedEvent({ event, updatedAt }) {
   const actions = useEventActions(event);
-  const isOpen = isOpenState(stateNow(event, useNow()));
+  const state = stateNow(event, useNow());
+  const isOpen = isOpenState(state);
+  // A host needs no explanation of why their own event takes no RSVPs.
+  const hasFooter = !event.isHost || state === 'live' || (isOpen && event.isGoing);
   return (
     <Screen
       back
@@ -39,7 +42,7 @@ function LoadedEvent({ event, updatedAt }) {
         />
       }
       header={<OfflineBar updatedAt={updatedAt} />}
-      footer={<RsvpFooter event={event} />}
+      footer={hasFooter ? <RsvpFooter event={event} /> : null}
     >
       <EventNotices event={event} />
       <EventSummary event={event} />
