@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
+import { inboxWords } from '../constants/chatWords';
 import { shellWords } from '../constants/shellWords';
 import { useIncomingRequestCount } from '../hooks/useFriends';
+import { useChatUpdates, useUnreadMessageCount } from '../hooks/useInbox';
 import { usePush } from '../hooks/usePush';
+import InboxScreen from '../screens/chat/InboxScreen';
 import FindScreen from '../screens/find/FindScreen';
 import PlayersScreen from '../screens/players/PlayersScreen';
 import MyProfileScreen from '../screens/profile/MyProfileScreen';
@@ -12,12 +15,12 @@ import { typography, useTheme } from '../theme';
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
 
-function tabOptions(name, icon, requests = 0) {
+function tabOptions(name, icon, count = 0, describeCount) {
   const title = shellWords.tabs[name];
   return {
     title,
-    tabBarBadge: requests || undefined,
-    tabBarAccessibilityLabel: requests ? shellWords.tabWithRequests(title, requests) : title,
+    tabBarBadge: count || undefined,
+    tabBarAccessibilityLabel: count ? describeCount(title, count) : title,
     tabBarIcon: ({ focused, color }) => (
       <Icon name={focused ? icon : `${icon}-outline`} size={26} color={color} />
     ),
@@ -28,8 +31,10 @@ export default function HomeTabs() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const requests = useIncomingRequestCount();
+  const unread = useUnreadMessageCount();
   // The tabs stay mounted under every other screen, so pushes are heard everywhere.
   usePush();
+  useChatUpdates();
 
   return (
     <Tab.Navigator
@@ -47,7 +52,12 @@ export default function HomeTabs() {
       <Tab.Screen
         name="Players"
         component={PlayersScreen}
-        options={tabOptions('Players', 'people', requests)}
+        options={tabOptions('Players', 'people', requests, shellWords.tabWithRequests)}
+      />
+      <Tab.Screen
+        name="Messages"
+        component={InboxScreen}
+        options={tabOptions('Messages', 'chatbubbles', unread, inboxWords.tabWithUnread)}
       />
       <Tab.Screen
         name="Profile"

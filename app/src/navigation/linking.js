@@ -3,7 +3,7 @@ import { webUrl } from '../services/http';
 import { linkSource } from './openingLink';
 import { routes } from './routes';
 
-const TAB_PATHS = { Map: '', Players: 'players', Profile: 'profile' };
+const TAB_PATHS = { Map: '', Players: 'players', Messages: 'messages', Profile: 'profile' };
 
 const stackPaths = Object.fromEntries(
   routes.filter(({ path }) => path).map(({ name, path }) => [name, path]),

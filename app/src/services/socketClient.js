@@ -28,6 +28,7 @@ function parseFrame(text) {
 export function createSocketClient({ openSocket, getToken, renewToken, onLost }) {
   const frameListeners = new Set();
   const readyListeners = new Set();
+  const dropListeners = new Set();
   // One attempt to connect. Callbacks of an attempt that is no longer this one do nothing.
   let link = null;
   let isStarted = false;
@@ -43,6 +44,7 @@ export function createSocketClient({ openSocket, getToken, renewToken, onLost })
     clearTimeout(retryTimer);
     clearInterval(closing?.heartbeat);
     closing?.ws?.close();
+    if (closing?.isReady) dropListeners.forEach((listener) => listener());
   }
 
   function retryLater() {
@@ -102,6 +104,7 @@ export function createSocketClient({ openSocket, getToken, renewToken, onLost })
     onFrame: subscribeTo(frameListeners),
     /** Fires after every connect and reconnect, when frames may have been missed. */
     onReady: subscribeTo(readyListeners),
+    onDrop: subscribeTo(dropListeners),
     isReady: () => Boolean(link?.isReady),
 
     /** Says whether the frame left. Nothing is queued while disconnected. */

@@ -51,7 +51,8 @@ export function alertFor(notice) {
 export const tapDataOf = ({ type, eventId, actor }) => ({ type, eventId, playerId: actor?.id });
 
 /** The route that a tap opens, as arguments for `navigate`, or null when there is none. */
-export function destinationOf({ eventId, playerId }) {
+export function destinationOf({ type, eventId, playerId }) {
+  if (type === 'newMessage' && playerId) return ['Thread', { userId: playerId }];
   if (eventId) return ['Event', { id: eventId }];
   return playerId ? ['Player', { id: playerId }] : null;
 }
