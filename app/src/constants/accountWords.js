@@ -64,6 +64,9 @@ export const settingsWords = {
   privacy: 'Privacy',
   blocked: 'Blocked players',
   about: 'About',
+  contact: 'Contact',
+  terms: 'Terms of use',
+  cannotOpen: 'No app on this device can open that.',
   credits: 'Data credits',
   version: 'Version',
   signOut: 'Sign out',
@@ -71,4 +74,21 @@ export const settingsWords = {
   signOutMessage: 'Saved meetups, drafts and reminders are removed from this device.',
   saving: 'Saving',
   retry: 'Try again',
+};
+
+const DELETE_WORD = 'DELETE';
+
+export const myDataWords = {
+  title: 'Your data',
+  download: 'Download my data',
+  downloadHint: 'All that you supplied, as a JSON file',
+  downloadFailed: 'The download failed. Try again.',
+  delete: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteWarning:
+    'Your profile, rating links, RSVPs, friendships and messages are removed, and your coming meetups are cancelled. This cannot be undone.',
+  deleteWord: DELETE_WORD,
+  typeToConfirm: `Type ${DELETE_WORD} to confirm`,
+  deleteForGood: 'Delete my account',
+  deleted: 'Your account was deleted.',
 };

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { eventWords } from '../constants/eventWords';
-import { offerCalendarFile } from '../services/calendarFile';
 import { openDirections } from '../services/directions';
 import { fetchCalendarText } from '../services/events';
 import { webUrl } from '../services/http';
+import { offerFile } from '../services/offerFile';
 import { shareEventLink } from '../services/shareEventLink';
 import { toast } from '../stores/overlays';
 import { useConfig } from './useConfig';
@@ -16,8 +16,9 @@ export function useEventActions(event) {
   const calendar = useMutation({
     networkMode: 'always',
     mutationFn: async () =>
-      offerCalendarFile(
+      offerFile(
         `chess-${event.startLocal.slice(0, 10)}.ics`,
+        'text/calendar',
         await fetchCalendarText(event.id),
       ),
     onError: (error) => toast(error.code === 'offline' ? error.message : words.calendarFailed),

@@ -1,6 +1,8 @@
 import { focusManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { socket } from '../services/socket';
+import { ME_KEY } from './useAccount';
+import { useFrame } from './useFrame';
 import { useOnline } from './useOnline';
 
 /** Keeps the socket open. Connect, reconnect and resume all end in the same catch-up. */
@@ -8,6 +10,8 @@ export function useLiveConnection() {
   const queryClient = useQueryClient();
   const isRestoring = useIsRestoring();
   const isOnline = useOnline();
+
+  useFrame('account:changed', () => queryClient.invalidateQueries({ queryKey: ME_KEY }));
 
   useEffect(() => {
     if (isRestoring || !isOnline) return;

@@ -4,13 +4,11 @@ import { readConfig } from '../config.js';
 import { openGazetteer } from '../gazetteer/index.js';
 import { createMailer } from '../mailer.js';
 import { scratchDatabase } from './database.js';
+import { NOWHERE } from './nowhere.js';
 import { openSocket } from './socket.js';
 
 export const BERLIN = 2950159;
 export const BERLIN_CAFE = { name: 'Test café', address: 'Teststraße 1', lat: 52.52, lng: 13.405 };
-
-// fetch refuses port 9 without connecting, so no test can reach a real provider by accident.
-export const NOWHERE = 'http://127.0.0.1:9';
 
 const gazetteer = await openGazetteer({ onProgress() {} });
 

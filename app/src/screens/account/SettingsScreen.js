@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
 import { useState } from 'react';
 import CitySheet from '../../components/account/CitySheet';
+import MyDataSection from '../../components/account/MyDataSection';
+import OperatorRows from '../../components/account/OperatorRows';
 import PasswordSheet from '../../components/account/PasswordSheet';
 import Card from '../../components/common/Card';
 import Row from '../../components/common/Row';
@@ -46,7 +48,9 @@ export default function SettingsScreen({ navigation }) {
           <Row key={route} {...row} onPress={() => navigation.navigate(route)} />
         ))}
       </Section>
+      <MyDataSection />
       <Section flush title={words.about}>
+        <OperatorRows />
         <Row
           icon="library-outline"
           label={words.credits}

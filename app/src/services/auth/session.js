@@ -76,3 +76,9 @@ export async function signOut() {
   const tokens = await leave({ wasRefused: false });
   if (tokens) await authService().revoke(tokens).catch(ignore);
 }
+
+/** The server ends every session itself, so there is nothing left to revoke. */
+export async function deleteAccount() {
+  await http.delete('/me');
+  await leave({ wasRefused: false });
+}
