@@ -7,7 +7,6 @@ const UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   '@rnmapbox',
-  '@shopify/flash-list',
   'supercluster',
   'kdbush',
 ];

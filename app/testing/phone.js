@@ -62,14 +62,3 @@ jest.mock('expo-notifications', () => {
     dismissAllNotificationsAsync: jest.fn(async () => {}),
   };
 });
-
-// A list draws nothing until it has been measured, and Jest lays nothing out.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(844),
-    measureFirstChildLayout: box(844),
-    measureItemLayout: box(100),
-  };
-});
