@@ -56,8 +56,8 @@ export const formWords = {
   badCoordinates: 'No position found here. Use latitude, then longitude: 52.5200, 13.4050.',
 
   when: 'When',
-  venueClock: 'Use the local time at the venue.',
-  otherClock: (city) => `Use the local time in ${city}, which may differ from yours.`,
+  venueClock: 'Local time at the venue.',
+  otherClock: (city) => `This is the local time in ${city}, which may differ from yours.`,
   repeat: 'Repeat weekly',
   repeatHint: 'Same day and time, each date with its own RSVPs',
   lastDate: (date) => `The last date is ${date}.`,

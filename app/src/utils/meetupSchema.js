@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 import { formWords } from '../constants/hostingWords';
 import { parseCoordinates } from './coordinates';
-import { addWallClockWeeks, deviceZone } from './wallClock';
+import { addWallClockWeeks, deviceZone, onDeviceClock } from './wallClock';
 
 function placeOf({ placeMode, venue, coordinates, placeName, address }) {
   if (placeMode === 'search') return venue && { id: venue.id };
@@ -54,10 +54,10 @@ function startProblems(values, type, now) {
   const isOnDeviceClock = values.placeMode === 'search' && values.venue?.timeZone === deviceZone();
   if (unreadable.length > 0 || !isOnDeviceClock) return unreadable;
 
-  const message = startProblem(values.startLocal, now, type);
+  const message = startProblem(onDeviceClock(values.startLocal), now, type);
   if (message) return [problem('startLocal', message)];
   const lastStart = addWallClockWeeks(values.startLocal, weeksOf(values) - 1);
-  return startProblem(lastStart, now, type)
+  return startProblem(onDeviceClock(lastStart), now, type)
     ? [problem('weeks', formWords.seriesTooLong(EVENT_LIMITS[type].daysAhead))]
     : [];
 }

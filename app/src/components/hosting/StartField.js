@@ -1,7 +1,9 @@
+import { localTime } from '@local-chess/domain';
 import { useId } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { fieldLabels as labels, formWords as words } from '../../constants/hostingWords';
+import { formatLongDay } from '../../utils/eventTime';
 import { deviceZone } from '../../utils/wallClock';
 import AppText from '../common/AppText';
 import FieldNote from '../common/FieldNote';
@@ -15,6 +17,9 @@ export default function StartField({ control }) {
     fieldState: { error },
   } = useController({ control, name: 'startLocal', rules: { deps: 'weeks' } });
   const isAbroad = placeMode === 'search' && venue && venue.timeZone !== deviceZone();
+  const clock = isAbroad ? words.otherClock(venue.cityName) : words.venueClock;
+  // A browser's 01/07 may be January or July, and it names no weekday.
+  const hint = localTime.safeParse(value).success ? `${formatLongDay(value)}. ${clock}` : clock;
 
   return (
     <View style={styles.field}>
@@ -27,11 +32,7 @@ export default function StartField({ control }) {
         noteId={noteId}
         onChange={onChange}
       />
-      <FieldNote
-        id={noteId}
-        error={error?.message}
-        hint={isAbroad ? words.otherClock(venue.cityName) : words.venueClock}
-      />
+      <FieldNote id={noteId} error={error?.message} hint={hint} />
     </View>
   );
 }

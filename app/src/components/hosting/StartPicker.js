@@ -3,11 +3,14 @@ import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { radius, space, useTheme } from '../../theme';
 import { formatLocal } from '../../utils/eventTime';
-import { dateToWallClock, wallClockToDate } from '../../utils/wallClock';
+import { deviceWallClock, onDeviceClock } from '../../utils/wallClock';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
-/** The system's date and time picker, run in UTC so that it shows the venue's clock unshifted. */
+/**
+ * The system's picker, of which only the clock reading is kept. It runs in the device's zone: on
+ * Android the library joins its date and time steps in that zone, whatever `timeZoneName` says.
+ */
 export default function StartPicker({ label, value, isInvalid, onChange }) {
   const { colors, dark } = useTheme();
   const [isOpen, setOpen] = useState(false);
@@ -33,14 +36,13 @@ export default function StartPicker({ label, value, isInvalid, onChange }) {
       </Pressable>
       <DateTimePickerModal
         mode="datetime"
-        timeZoneName="UTC"
         isVisible={isOpen}
         isDarkModeEnabled={dark}
-        date={wallClockToDate(value)}
+        date={onDeviceClock(value)}
         onCancel={() => setOpen(false)}
         onConfirm={(date) => {
           setOpen(false);
-          onChange(dateToWallClock(date));
+          onChange(deviceWallClock(date));
         }}
       />
     </>
