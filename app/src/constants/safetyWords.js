@@ -27,7 +27,11 @@ export const REPORT_WORDS = {
   details: 'Details',
   explain: 'Say what happened.',
   alsoBlock: (targetType, name) =>
-    targetType === 'user' ? `Also block ${name}` : 'Also block the host',
+    ({
+      user: `Also block ${name}`,
+      event: 'Also block the host',
+      message: 'Also block the sender',
+    })[targetType],
   next: 'Your report is stored for the people who run this server. The other player is not told who sent it.',
   send: 'Send report',
   retry: 'Try again',
@@ -51,6 +55,8 @@ export const REPORT_REASONS = {
     'Spam or a scam',
     OTHER_REASON,
   ],
+  message: ['Harassment or threats', 'Offensive wording', 'Spam or a scam', OTHER_REASON],
+  club: ['Not a real club', 'Wrong hours or address', 'Offensive wording', OTHER_REASON],
 };
 
 export const PRIVACY_WORDS = {
@@ -73,7 +79,7 @@ export const PRIVACY_WORDS = {
     },
     {
       icon: 'calendar-outline',
-      label: 'Schedule',
+      label: 'Your full schedule',
       hint: 'On your profile, a player sees only the events you share with them.',
     },
   ],
