@@ -14,6 +14,21 @@ function serialize(shape, value) {
   return serializers.get(shape)(value);
 }
 
+/** Writes `{[name]: items, nextCursor}`, reusing the bytes of any item that it has written before. */
+export function pageWriter(name, itemShape) {
+  const written = new WeakMap();
+  const comma = Buffer.from(',');
+  return ({ [name]: items, nextCursor }) => {
+    const pieces = [Buffer.from(`{"nextCursor":${JSON.stringify(nextCursor)},"${name}":[`)];
+    for (const item of items) {
+      if (!written.has(item)) written.set(item, Buffer.from(serialize(itemShape, item)));
+      if (pieces.length > 1) pieces.push(comma);
+      pieces.push(written.get(item));
+    }
+    return Buffer.concat([...pieces, Buffer.from(']}')]);
+  };
+}
+
 /** Makes each route's zod schemas check its input, shape its output and fill the OpenAPI document. */
 export async function applySchemas(app, version) {
   app.setValidatorCompiler(({ schema }) => (input) => {

@@ -68,6 +68,12 @@ class Viewer {
     return attendee.id === this.id || this.hosts(event);
   }
 
+  /** Whether an event looks to this viewer as it does to any stranger. */
+  isStrangerTo(event) {
+    const isTied = (id) => id === this.id || this.circle.has(id);
+    return !event.isUnlisted && !isTied(event.hostId) && !isTied(event.clubId) && !event.going.some(({ id }) => isTied(id));
+  }
+
   /** All that this viewer may be told about a player. */
   asPlayer({ id, displayName, cityName, skillLevel }) {
     const relationship = this.seesPlayer(id) ? this.relationship(id) : 'none';

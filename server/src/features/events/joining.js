@@ -47,7 +47,7 @@ export function createJoining({ db, transact, clock, players, notifications, ann
 
     const outcomes = wishes.map(({ userId, eventId }) => {
       const [viewer, event] = [viewers.get(userId), events.get(eventId)];
-      if (!event || !viewer.seesEvent(event)) return notFound('event');
+      if (!event || !viewer?.seesEvent(event)) return notFound('event');
       const [state, mine] = [stateOf(event), states.get(eventId + userId)];
       if (mine === 'going' && isOpenState(state)) return null;
       const isSuspended = viewer.user.status === 'suspended';

@@ -1,4 +1,4 @@
-import { cellsAround, distanceBand, distanceKm, matchesFilters } from '@local-chess/domain';
+import { cellsAround, distanceBand, distanceKm, eventState, matchesFilters } from '@local-chess/domain';
 import { batched, chunks, distinct } from '../../db/batched.js';
 import { revisionCache } from '../../db/revisionCache.js';
 import { TIME_CURSOR, readCursor, toPage } from '../../paging.js';
@@ -8,6 +8,16 @@ import * as queries from './queries.js';
 import { venueClock } from './venueTime.js';
 
 const byStart = (a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : Number(a.id > b.id));
+
+const strangersViews = new WeakMap();
+
+/** Strangers share one object for each card, state and band, so it is serialised only once. */
+function asNearby(viewer, card, band, now) {
+  const build = () => Object.assign(asEvent(viewer, card, now), { distanceBand: band });
+  if (!viewer.isStrangerTo(card)) return build();
+  if (!strangersViews.has(card)) strangersViews.set(card, {});
+  return (strangersViews.get(card)[eventState(card, now) + band] ??= build());
+}
 
 /** Searches in memory, over each 1° cell's upcoming events as of the cell's current revision. */
 export function createNearby({ db, clock, cards }) {
@@ -70,9 +80,7 @@ export function createNearby({ db, clock, cards }) {
       });
       const { page, nextCursor } = toPage(found, query.limit, (last) => [last.startAt, last.id]);
       const events = (await cards.find(page.map((listing) => listing.id))).map((card) =>
-        Object.assign(asEvent(viewer, card, clock.now()), {
-          distanceBand: distanceBand(distanceKm(query, card.place)),
-        }),
+        asNearby(viewer, card, distanceBand(distanceKm(query, card.place)), clock.now()),
       );
       return { events, nextCursor };
     },

@@ -12,11 +12,13 @@ import {
 } from '@local-chess/domain';
 import { z } from 'zod';
 import { action, route } from '../../http/routes.js';
+import { pageWriter } from '../../http/schemas.js';
 import { topics } from '../../realtime/bus.js';
 import { idParams, nextCursor, place } from '../../shapes.js';
 import { event, eventDetail, eventInFull, nearbyEvent, pin } from '../../eventShapes.js';
 
 const pageOf = (shape) => z.object({ events: z.array(shape), nextCursor });
+const writeNearby = pageWriter('events', nearbyEvent);
 
 export default function eventRoutes(app, { events, players }) {
   const read = (url, schema, run) =>
@@ -43,7 +45,11 @@ export default function eventRoutes(app, { events, players }) {
       querystring: nearbyQuery.extend(pageQuery.shape),
       gives: pageOf(nearbyEvent),
     },
-    (viewer, { query }) => events.nearby(viewer, query),
+    async (viewer, { query }, reply) => {
+      const page = await events.nearby(viewer, query);
+      reply.type('application/json; charset=utf-8');
+      return writeNearby(page);
+    },
   );
   read(
     '/events/pins',
