@@ -119,7 +119,8 @@ export const eventWords = {
     linkCopied: 'Link copied',
     shareFailed: (url) => `Sharing did not work. The link is ${url}`,
     calendarFailed: 'The calendar file could not be made. Try again.',
-    noMapsApp: 'No maps app was found on this device.',
+    positionCopied: (position) => `Copied ${position}. Paste it into any map.`,
+noMapsApp: (position) => `No maps app was found. The venue is at ${position}.`,
   },
   myEvents: {
     title: 'My events',

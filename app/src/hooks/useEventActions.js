@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
 import { eventWords } from '../constants/eventWords';
 import { openDirections } from '../services/directions';
 import { fetchCalendarText } from '../services/events';
@@ -34,10 +35,16 @@ export function useEventActions(event) {
     }
   }
 
+  async function copyPosition() {
+    const position = `${event.place.lat}, ${event.place.lng}`;
+    const isCopied = await setStringAsync(position).catch(() => false);
+    toast(isCopied ? words.positionCopied(position) : words.noMapsApp(position));
+  }
+
   return {
     share,
     addToCalendar: () => calendar.mutate(),
     isAddingToCalendar: calendar.isPending,
-    showDirections: () => openDirections(event.directions).catch(() => toast(words.noMapsApp)),
+    showDirections: () => openDirections(event.directions).catch(copyPosition),
   };
 }

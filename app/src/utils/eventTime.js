@@ -52,9 +52,6 @@ function nearDay(event, now) {
   return [timeWords.yesterday, timeWords.today, timeWords.tomorrow][daysAway + 1];
 }
 
-/** Equal for events that start on the same date at their venues. */
-export const dayKey = (event) => event.startLocal.slice(0, 10);
-
 /** "Today", "Tomorrow" or "Tuesday 30 March", by the venue's calendar. */
 export const dayHeading = (event, now = Date.now()) =>
   nearDay(event, now) ?? formatLongDay(event.startLocal);

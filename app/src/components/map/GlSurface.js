@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTheme } from '../../theme';
+import Spinner from '../common/Spinner';
 import GlMarker from './GlMarker';
 import MapMarker from './MapMarker';
 import { loadGlLibrary } from './glLibrary';
@@ -97,6 +98,7 @@ export default function GlSurface(props) {
 
   return (
     <div ref={container} style={FILL}>
+      {!gl && <Spinner style={FILL} />}
       {gl &&
         markers.map((marker) => (
           <GlMarker key={marker.key} {...gl} lat={marker.lat} lng={marker.lng}>

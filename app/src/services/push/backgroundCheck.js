@@ -3,6 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 import { useSession } from '../../stores/session';
 import { restoreSession } from '../auth/session';
 import { onSignOut } from '../deviceStore';
+import { syncReminders } from '../syncReminders';
 import { fetchMissedNotices, markSeen } from './missedNotices';
 import { presenter } from './presenter';
 
@@ -14,6 +15,7 @@ async function showMissedNotices() {
   if (useSession.getState().status === 'starting') await restoreSession();
   if (useSession.getState().status !== 'signedIn') return;
   if ((await presenter.permission()) !== 'granted') return;
+  await syncReminders();
   for (const notice of await fetchMissedNotices()) {
     await presenter.show(notice);
     await markSeen(notice);
