@@ -120,7 +120,7 @@ export const eventWords = {
     shareFailed: (url) => `Sharing did not work. The link is ${url}`,
     calendarFailed: 'The calendar file could not be made. Try again.',
     positionCopied: (position) => `Copied ${position}. Paste it into any map.`,
-noMapsApp: (position) => `No maps app was found. The venue is at ${position}.`,
+    noMapsApp: (position) => `No maps app was found. The venue is at ${position}.`,
   },
   myEvents: {
     title: 'My events',

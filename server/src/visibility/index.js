@@ -71,7 +71,12 @@ class Viewer {
   /** Whether an event looks to this viewer as it does to any stranger. */
   isStrangerTo(event) {
     const isTied = (id) => id === this.id || this.circle.has(id);
-    return !event.isUnlisted && !isTied(event.hostId) && !isTied(event.clubId) && !event.going.some(({ id }) => isTied(id));
+    return (
+      !event.isUnlisted &&
+      !isTied(event.hostId) &&
+      !isTied(event.clubId) &&
+      !event.going.some(({ id }) => isTied(id))
+    );
   }
 
   /** All that this viewer may be told about a player. */

@@ -1,4 +1,10 @@
-import { cellsAround, distanceBand, distanceKm, eventState, matchesFilters } from '@local-chess/domain';
+import {
+  cellsAround,
+  distanceBand,
+  distanceKm,
+  eventState,
+  matchesFilters,
+} from '@local-chess/domain';
 import { batched, chunks, distinct } from '../../db/batched.js';
 import { revisionCache } from '../../db/revisionCache.js';
 import { TIME_CURSOR, readCursor, toPage } from '../../paging.js';
