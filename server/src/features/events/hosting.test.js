@@ -53,7 +53,8 @@ test('a series stays within 60 days, and its host is asked to extend it', async 
   world.clock.set('2027-01-14T12:00Z');
   await world.services.jobs.runDue();
   assert.equal((await ann.get('/me/notifications')).body.notifications[0].type, 'seriesEnding');
-  assert.equal((await ann.get(`/events/${id}`)).body.series.extendableWeeks, 7);
+  const { extendableWeeks, laterGoingCount } = (await ann.get(`/events/${id}`)).body.series;
+  assert.deepEqual([extendableWeeks, laterGoingCount], [7, 0]);
   await ann.post(`/events/${id}/extend`);
   assert.deepEqual(
     (await hosted(ann)).map(({ isGoing }) => isGoing),

@@ -21,7 +21,7 @@ export function createReading({ db, clock, config, cards }) {
     );
     return {
       laterCount: later.length,
-      laterGoingCount: later.reduce((sum, { goingCount }) => sum + goingCount, 0),
+      laterGoingCount: (await cardsOf(later)).flatMap(({ going }) => going).filter(({ id }) => id !== card.hostId).length,
       lastStartAt: toIso((later.at(-1) ?? card).startAt),
       extendableWeeks: furtherStarts(dates.at(-1), card.place.timeZone, clock.now()).length,
     };
