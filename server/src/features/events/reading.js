@@ -21,7 +21,9 @@ export function createReading({ db, clock, config, cards }) {
     );
     return {
       laterCount: later.length,
-      laterGoingCount: (await cardsOf(later)).flatMap(({ going }) => going).filter(({ id }) => id !== card.hostId).length,
+      laterGoingCount: (await cardsOf(later))
+        .flatMap(({ going }) => going)
+        .filter(({ id }) => id !== card.hostId).length,
       lastStartAt: toIso((later.at(-1) ?? card).startAt),
       extendableWeeks: furtherStarts(dates.at(-1), card.place.timeZone, clock.now()).length,
     };
