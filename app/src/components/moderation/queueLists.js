@@ -1,0 +1,97 @@
+import { DECISIONS, moderationWords as words } from '../../constants/moderationWords';
+import DecisionButton from './DecisionButton';
+import QueueCard from './QueueCard';
+
+const SCREEN_OF = { user: 'Player', event: 'Event', club: 'Club' };
+
+const clubCard = ({ id, name, place, contactPhone, contactWebsite }) => (
+  <QueueCard
+    key={id}
+    tag={words.targets.club}
+    title={name}
+    lines={[
+      [place.name, place.address, place.cityName].filter(Boolean).join(', '),
+      contactPhone,
+      contactWebsite,
+    ]}
+    opens={['Club', { id }]}
+  >
+    <DecisionButton decision="clubs/verify" id={id} subject={name} />
+    <DecisionButton decision="clubs/reject" id={id} subject={name} />
+  </QueueCard>
+);
+
+function claimCard({ club, player, note }) {
+  const target = { id: club.id, userId: player.id, subject: player.displayName };
+  return (
+    <QueueCard
+      key={`${club.id} ${player.id}`}
+      tag={words.targets.club}
+      title={words.claim(player.displayName, club.name)}
+      lines={[note]}
+      opens={['Club', { id: club.id }]}
+    >
+      <DecisionButton decision="claims/approve" {...target} />
+      <DecisionButton decision="claims/reject" {...target} />
+    </QueueCard>
+  );
+}
+
+function reportCard(report) {
+  const { targetType, targetId, targetText, authorId, authorName } = report;
+  const title = targetText ?? words.removed;
+  const screen = targetText && SCREEN_OF[targetType];
+  const takedown = targetText && { event: 'events/hide', club: 'clubs/reject' }[targetType];
+  const author = targetType !== 'user' && authorName && words.by(authorName);
+  return (
+    <QueueCard
+      key={report.id}
+      tag={words.targets[targetType]}
+      date={report.createdAt}
+      title={title}
+      lines={[author, report.targetDetail, words.reason(report.reason)]}
+      opens={screen && [screen, { id: targetId }]}
+    >
+      {takedown ? <DecisionButton decision={takedown} id={targetId} subject={title} /> : null}
+      {authorId ? (
+        <DecisionButton decision="users/suspend" id={authorId} subject={authorName} />
+      ) : null}
+      <DecisionButton decision="reports/dismiss" id={report.id} subject={title} />
+    </QueueCard>
+  );
+}
+
+const kindOf = ({ action, targetId }) => `${action.split('/')[0]} ${targetId}`;
+
+function logCard(entry, index, log) {
+  const { done, undoneBy } = DECISIONS[entry.action];
+  const title = entry.targetText ?? words.removed;
+  // The log is newest first, and only the decision that still stands can be undone.
+  const stands = log.findIndex((other) => kindOf(other) === kindOf(entry)) === index;
+  return (
+    <QueueCard
+      key={entry.id}
+      tag={done}
+      date={entry.createdAt}
+      title={title}
+      lines={[entry.moderatorName && words.by(entry.moderatorName)]}
+    >
+      {undoneBy && stands && entry.targetText ? (
+        <DecisionButton
+          label={words.undo}
+          decision={undoneBy}
+          id={entry.targetId}
+          subject={title}
+        />
+      ) : null}
+    </QueueCard>
+  );
+}
+
+/** How to draw an entry of each of the queue's lists, as a callback for `map`. */
+export const QUEUE_LISTS = {
+  clubs: clubCard,
+  claims: claimCard,
+  reports: reportCard,
+  log: logCard,
+};

@@ -1,0 +1,136 @@
+import { expect, test } from './support/fixtures.js';
+
+const MODERATOR = { name: 'Mo', email: 'moderator@example.org' };
+test.use({ serverOptions: { env: { MODERATOR_EMAILS: MODERATOR.email } } });
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const row = (page, name) => page.getByRole('button', { name });
+const field = (page, name) => page.getByLabel(name, { exact: true });
+const tab = (page, name) => page.getByRole('tab', { name });
+const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+const card = (page, text) => page.getByRole('article').filter({ hasText: text });
+const agree = (page, name) => button(page.locator('[aria-modal=true]').last(), name).click();
+
+async function listedClub(organiser, moderator, overrides) {
+  const { lat, lng } = organiser.city;
+  const club = await organiser.post('/clubs', {
+    name: 'Rook Club',
+    place: { name: 'Old Library', address: 'Tower Street 8', lat, lng },
+    hours: [],
+    ...overrides,
+  });
+  await moderator.post(`/moderation/clubs/${club.id}/verify`);
+  return club;
+}
+
+test('a club is submitted and verified, and a player RSVPs to a session', async ({
+  player,
+  open,
+}) => {
+  const [ann, ben, mo] = [await player(), await player({ name: 'Ben' }), await player(MODERATOR)];
+  const organiser = await open(ann, '/profile');
+  await row(organiser, /My clubs/).click();
+  await button(organiser, 'Submit a club').click();
+  await field(organiser, 'Club name').fill('Rook Club');
+  await tab(organiser, 'Drop a pin').click();
+  await field(organiser, 'Coordinates').fill('52.5145, 13.3501');
+  await field(organiser, 'Venue name').fill('Old Library');
+  await organiser.getByRole('switch', { name: 'Tuesday' }).click();
+  await field(organiser, 'Tuesday opens').fill('25');
+  await field(organiser, 'Phone (optional)').fill('+49 30 123456');
+  await field(organiser, 'Website (optional)').fill('rook.example.org');
+  await button(organiser, 'Add a session').click();
+  await organiser.getByRole('radio', { name: 'Tuesday' }).click();
+  await button(organiser, 'Submit for review').click();
+  await expect(shown(organiser, 'Use a time such as 19:00.')).toBeVisible();
+  await field(organiser, 'Tuesday opens').fill('1730');
+  await button(organiser, 'Submit for review').click();
+  await expect(organiser).toHaveURL(/\/c\/[\da-f-]+$/);
+  await expect(shown(organiser, 'Pending verification')).toBeVisible();
+  await expect(shown(organiser, '17:30–22:00')).toBeVisible();
+
+  const visitor = await open(ben, organiser.url());
+  await expect(shown(visitor, 'This club is not listed')).toBeVisible();
+
+  const moderator = await open(mo, '/profile');
+  await row(moderator, /Moderation/).click();
+  await button(moderator, 'Verify').click();
+  await expect(shown(moderator, 'No clubs are waiting')).toBeVisible();
+
+  await visitor.goto('/');
+  await row(visitor, /^Rook Club, Old Library/).click();
+  await expect(shown(visitor, /^Verified$/)).toBeVisible();
+  await expect(shown(visitor, 'https://rook.example.org')).toBeVisible();
+  await button(visitor, 'RSVP').first().click();
+  await expect(button(visitor, 'Cancel RSVP')).toBeVisible();
+  await expect
+    .poll(async () => (await ben.get('/me/events?list=going')).events)
+    .toMatchObject([{ type: 'session', goingCount: 1 }]);
+
+  await organiser.goto('/activity');
+  await shown(organiser, 'Rook Club is verified and on the map').click();
+  await button(organiser, 'Edit').click();
+  await field(organiser, 'Start time').fill('20');
+  await button(organiser, 'Save changes').click();
+  await expect(shown(organiser, 'Club saved')).toBeVisible();
+  const [session] = (await ben.get('/me/events?list=going')).events;
+  expect(session.startLocal).toContain('T20:00');
+});
+
+test('a player claims a club from the list, then posts a tournament', async ({ player, open }) => {
+  const [ann, ben, mo] = [await player(), await player({ name: 'Ben' }), await player(MODERATOR)];
+  await listedClub(ann, mo);
+  const page = await open(ben);
+  await expect(row(page, /^Rook Club, Old Library/)).toBeVisible();
+  await row(page, /List/).click();
+  await row(page, /Rook Club/).click();
+  await row(page, /Claim this club/).click();
+  await page.getByLabel(/How can a moderator check/).fill('I am the secretary.');
+  await button(page, 'Send claim').click();
+  await expect(shown(page, 'Claim sent')).toBeVisible();
+
+  const moderator = await open(mo, '/moderate');
+  await tab(moderator, /Claims/).click();
+  await button(card(moderator, 'I am the secretary.'), 'Approve').click();
+  await agree(moderator, 'Approve');
+  await expect(shown(moderator, 'No claims are waiting')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Post tournament').click();
+  await field(page, 'Title').fill('Spring Open');
+  await field(page, 'Capacity').fill('200');
+  await button(page, 'Post tournament').click();
+  await expect(page).toHaveURL(/\/e\/[\da-f-]+$/);
+  await row(page, /About the club/).click();
+  await expect(card(page, 'Spring Open').last()).toContainText('200');
+});
+
+test('a moderator hides an event, suspends its host and undoes both', async ({ player, open }) => {
+  const [ann, ben, mo] = [await player(), await player({ name: 'Ben' }), await player(MODERATOR)];
+  const { id } = await ann.postMeetup();
+  await ben.post('/reports', { targetType: 'event', targetId: id, reason: 'Spam' });
+  await ben.post('/reports', { targetType: 'user', targetId: ann.id, reason: 'Rude' });
+
+  const page = await open(mo, '/moderate');
+  await tab(page, /Reports/).click();
+  await button(card(page, 'Spam'), 'Hide').click();
+  await agree(page, 'Hide');
+  await expect(card(page, 'Spam')).toHaveCount(0);
+  await button(card(page, 'Rude'), 'Suspend').click();
+  await agree(page, 'Suspend');
+  await expect(shown(page, 'No open reports')).toBeVisible();
+  await expect(ben.get(`/events/${id}`)).rejects.toThrow('404');
+
+  const suspended = await open(ann, '/club-form');
+  await expect(shown(suspended, /Your account is suspended/)).toBeVisible();
+  await expect(button(suspended, 'Submit for review')).toBeDisabled();
+  await suspended.goto('/moderate');
+  await expect(shown(suspended, 'Only moderators can open this')).toBeVisible();
+
+  await tab(page, 'Log').click();
+  await button(card(page, 'Player suspended'), 'Undo').click();
+  await button(card(page, 'Event hidden'), 'Undo').click();
+  await expect(button(page, 'Undo')).toHaveCount(0);
+  expect((await ann.get('/me')).status).toBe('active');
+  expect((await ben.get(`/events/${id}`)).state).toBe('live');
+});
