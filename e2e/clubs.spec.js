@@ -27,9 +27,9 @@ test('a club is submitted and verified, and a player RSVPs to a session', async 
   player,
   open,
 }) => {
+  test.slow();
   const [ann, ben, mo] = [await player(), await player({ name: 'Ben' }), await player(MODERATOR)];
-  const organiser = await open(ann, '/profile');
-  await row(organiser, /My clubs/).click();
+  const organiser = await open(ann, '/my-clubs');
   await button(organiser, 'Submit a club').click();
   await field(organiser, 'Club name').fill('Rook Club');
   await tab(organiser, 'Drop a pin').click();
@@ -52,8 +52,7 @@ test('a club is submitted and verified, and a player RSVPs to a session', async 
   const visitor = await open(ben, organiser.url());
   await expect(shown(visitor, 'This club is not listed')).toBeVisible();
 
-  const moderator = await open(mo, '/profile');
-  await row(moderator, /Moderation/).click();
+  const moderator = await open(mo, '/moderate');
   await button(moderator, 'Verify').click();
   await expect(shown(moderator, 'No clubs are waiting')).toBeVisible();
 

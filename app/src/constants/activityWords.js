@@ -17,8 +17,14 @@ export const activityWords = {
     nearbyMeetup: ({ title }) => `New meetup near you: ${title}`,
     friendRsvp: ({ who, title }) => `${who} is going to ${title}`,
     newMessage: ({ who }) => `${who} sent you a message`,
-    clubNews: ({ title }) => `Club news: ${title}`,
-    clubReview: ({ title }) => `A moderator reviewed ${title}`,
+    clubNews: ({ title }) => `New tournament at a club where you play: ${title}`,
+    clubReview: ({ title, change }) =>
+      ({
+        verified: `${title} is verified and on the map`,
+        rejected: `A moderator rejected ${title}`,
+        claimApproved: `You now organise ${title}`,
+        claimRejected: `Your claim to ${title} was rejected`,
+      })[change] ?? `A moderator reviewed ${title}`,
     friendRequest: ({ who }) => `${who} sent you a friend request`,
     friendAccepted: ({ who }) => `${who} is now your friend`,
     invitation: ({ who, title }) => `${who} invited you to ${title}`,

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { moveWords } from '../constants/hostingWords';
+import { postTournament } from '../services/clubs';
 import { fetchEvent } from '../services/events';
 import {
   cancelEvent,
@@ -44,8 +45,9 @@ function useHostMutation(mutationFn) {
 
 const changesBetween = (before, after) => differences(eventFieldsOf(before), eventFieldsOf(after));
 
-async function post({ id, values, isRetry }) {
-  const event = await postMeetup({
+async function post({ id, clubId, values, isRetry }) {
+  const send = clubId ? (fields) => postTournament(clubId, fields) : postMeetup;
+  const event = await send({
     ...eventFieldsOf(values),
     id,
     weeks: weeksOf(values),

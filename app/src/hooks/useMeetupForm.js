@@ -62,11 +62,14 @@ function useDraft(name, form, baseValues) {
  * The meetup form's state. `save({values, baseValues, beginAttempt})` resolves to the saved event,
  * or to null if the host thought better of it. `event` is the one being edited, if any.
  */
-export function useMeetupForm({ draftName, initialValues, event, save, onSaved }) {
+export function useMeetupForm({ draftName, initialValues, event, type, save, onSaved }) {
   // A refetch of the event must not pull the form from under the host's fingers.
   const [baseValues] = useState(initialValues);
   const [failure, setFailure] = useState(null);
-  const form = useForm({ defaultValues: baseValues, resolver: zodResolver(meetupSchema(event)) });
+  const form = useForm({
+    defaultValues: baseValues,
+    resolver: zodResolver(meetupSchema(event, type)),
+  });
   const { opened, beginAttempt, finish, startOver } = useDraft(draftName, form, baseValues);
 
   function showFailure(error, values) {

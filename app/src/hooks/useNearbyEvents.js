@@ -76,7 +76,7 @@ export function useNearbyRefresh() {
   const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => {
-      for (const kind of ['pins', 'nearby']) {
+      for (const kind of ['pins', 'nearby', 'clubs']) {
         queryClient.refetchQueries(
           { queryKey: ['events', kind], type: 'active' },
           { cancelRefetch: false },

@@ -12,7 +12,7 @@ import { formWords } from '../constants/hostingWords';
 import { parseCoordinates } from './coordinates';
 import { addWallClockWeeks, deviceZone, onDeviceClock } from './wallClock';
 
-function placeOf({ placeMode, venue, coordinates, placeName, address }) {
+export function placeOf({ placeMode, venue, coordinates, placeName, address }) {
   if (placeMode === 'search') return venue && { id: venue.id };
   return { name: placeName.trim(), address: address.trim(), ...parseCoordinates(coordinates) };
 }
@@ -38,7 +38,7 @@ const problemsOf = (schema, value) => schema.safeParse(value).error?.issues ?? [
 
 const pinLabel = z.object({ placeName: line(LENGTHS.placeName), address: line(LENGTHS.address) });
 
-function placeProblems(values) {
+export function placeProblems(values) {
   if (values.placeMode === 'search') {
     return values.venue ? [] : [problem('venue', formWords.needsVenue)];
   }
@@ -66,8 +66,7 @@ function startProblems(values, type, now) {
  * The domain's rules, applied to the form's values. `event` is the one being edited, if any:
  * its own start stays valid however near it is.
  */
-export function meetupSchema(event) {
-  const type = event?.type ?? 'meetup';
+export function meetupSchema(event, type = event?.type ?? 'meetup') {
   const fields = eventFields(type).omit({ place: true }).check(skillsInOrder);
 
   return z.any().superRefine((values, context) => {

@@ -35,6 +35,7 @@ export function describeNotice(notice) {
       who: name ?? words.someone,
       host: name ?? words.theHost,
       title: detail.title || words.someEvent,
+      change: detail.change,
     }),
     move: kind === 'moved' ? moveOf(detail) : null,
     quote: detail.text ? words.quote(detail.text) : null,
@@ -48,11 +49,17 @@ export function alertFor(notice) {
 }
 
 /** The little that a tap needs, so that no more than this is left with the system. */
-export const tapDataOf = ({ type, eventId, actor }) => ({ type, eventId, playerId: actor?.id });
+export const tapDataOf = ({ type, eventId, actor, detail }) => ({
+  type,
+  eventId,
+  playerId: actor?.id,
+  clubId: detail?.clubId,
+});
 
 /** The route that a tap opens, as arguments for `navigate`, or null when there is none. */
-export function destinationOf({ type, eventId, playerId }) {
+export function destinationOf({ type, eventId, playerId, clubId }) {
   if (type === 'newMessage' && playerId) return ['Thread', { userId: playerId }];
   if (eventId) return ['Event', { id: eventId }];
+  if (clubId) return ['Club', { id: clubId }];
   return playerId ? ['Player', { id: playerId }] : null;
 }

@@ -12,6 +12,7 @@ import FieldNote from '../common/FieldNote';
 import Row from '../common/Row';
 import Section from '../common/Section';
 import RsvpButton from '../events/RsvpButton';
+import StatusPills from '../events/StatusPills';
 
 function DateRow({ event }) {
   const navigation = useNavigation();
@@ -20,6 +21,7 @@ function DateRow({ event }) {
   const when = formatWhen(event, now);
   const isSession = event.type === 'session';
   const facts = [!isSession && when, SPEEDS[event.timeControl].label, eventWords.card.going(event)];
+  const isOpen = isOpenState(stateNow(event, now));
   const label = isSession ? when : event.title;
   return (
     <View role="article" aria-label={label}>
@@ -31,11 +33,13 @@ function DateRow({ event }) {
           onPress={() => navigation.navigate('Event', { id: event.id })}
           style={styles.grow}
         />
-        {isOpenState(stateNow(event, now)) ? (
+        {isOpen ? (
           <RsvpButton compact icon={null} event={event} rsvp={rsvp} />
-        ) : null}
+        ) : (
+          <StatusPills event={event} />
+        )}
       </View>
-      <FieldNote hint={rsvp.obstacle} style={styles.note} />
+      <FieldNote hint={isOpen && rsvp.obstacle} style={styles.note} />
     </View>
   );
 }

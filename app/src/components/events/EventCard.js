@@ -26,6 +26,8 @@ function EventCard({ event, style }) {
   const state = stateNow(event, now);
   const isOpen = isOpenState(state);
   const offersRsvp = isOpen && !event.isHost;
+  // A club hosts its sessions, which carry its name.
+  const hostName = event.type === 'session' ? event.title : event.host?.displayName;
   const open = () => navigation.navigate('Event', { id: event.id });
 
   return (
@@ -38,10 +40,10 @@ function EventCard({ event, style }) {
         style={({ pressed }) => [styles.body, pressed && styles.pressed]}
       >
         <View style={styles.head}>
-          <Avatar name={event.host?.displayName} />
+          <Avatar name={hostName} />
           <View style={styles.grow}>
             <AppText variant="smallStrong" numberOfLines={1}>
-              {event.host?.displayName ?? words.noHost}
+              {hostName ?? words.noHost}
             </AppText>
             <AppText variant="caption" tone="muted">
               {event.isHost ? words.youHost : words.host}

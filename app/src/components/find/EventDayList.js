@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { findWords } from '../../constants/findWords';
 import { space } from '../../theme';
 import { dayHeading } from '../../utils/eventTime';
+import NearbyClubs from '../clubs/NearbyClubs';
 import AppText from '../common/AppText';
 import PagedList from '../common/PagedList';
 import StatusView from '../common/StatusView';
@@ -32,12 +33,13 @@ const renderRow = ({ item: { heading, event } }) =>
   );
 
 /** Events in start order, under a heading for each day. */
-export default function EventDayList({ query, events, now, empty }) {
+export default function EventDayList({ query, events, clubs, now, empty }) {
   const rows = useMemo(() => withHeadings(events, now), [events, now]);
   return (
     <PagedList
       query={query}
       items={rows}
+      header={clubs.length > 0 ? <NearbyClubs clubs={clubs} /> : null}
       renderItem={renderRow}
       initialNumToRender={6}
       windowSize={7}

@@ -1,17 +1,20 @@
 import { useFormState, useWatch } from 'react-hook-form';
+import { clubWords } from '../../constants/clubWords';
 import { fieldLabels, formWords as words } from '../../constants/hostingWords';
 import { useHostingObstacle } from '../../hooks/useHosting';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ScopeChoice from './ScopeChoice';
 
+const POST_LABELS = { meetup: words.post, tournament: clubWords.postTournament };
+
 /** Always in view, so it also names the faulty fields that have scrolled away. */
-export default function MeetupFooter({ control, event, failure, onSubmit }) {
+export default function MeetupFooter({ control, event, type, failure, onSubmit }) {
   const obstacle = useHostingObstacle();
   const { errors, isSubmitting } = useFormState({ control });
   const [repeats, weeks] = useWatch({ control, name: ['repeats', 'weeks'] });
   const faulty = Object.keys(fieldLabels).filter((name) => errors[name]);
-  const postLabel = repeats ? words.postSeries(weeks) : words.post;
+  const postLabel = repeats ? words.postSeries(weeks) : POST_LABELS[type];
   const label = event ? words.save : postLabel;
 
   function notice() {

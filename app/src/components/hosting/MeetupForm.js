@@ -13,10 +13,10 @@ import WhereSection from './WhereSection';
 import WhoSection from './WhoSection';
 
 /** The one form for posting, posting again and editing. Other props go to `useMeetupForm`. */
-export default function MeetupForm({ title, event, ...options }) {
+export default function MeetupForm({ title, event, type = event?.type ?? 'meetup', ...options }) {
   const navigation = useNavigation();
-  const { form, draft, failure, submit, startOver } = useMeetupForm({ event, ...options });
-  const limits = EVENT_LIMITS[event?.type ?? 'meetup'];
+  const { form, draft, failure, submit, startOver } = useMeetupForm({ event, type, ...options });
+  const limits = EVENT_LIMITS[type];
 
   async function discardDraft() {
     const isSure = await confirm({
@@ -41,7 +41,13 @@ export default function MeetupForm({ title, event, ...options }) {
       scroll
       title={title}
       footer={
-        <MeetupFooter control={form.control} event={event} failure={failure} onSubmit={submit} />
+        <MeetupFooter
+          type={type}
+          control={form.control}
+          event={event}
+          failure={failure}
+          onSubmit={submit}
+        />
       }
     >
       {draft.isRestored ? (
@@ -61,7 +67,7 @@ export default function MeetupForm({ title, event, ...options }) {
       ) : null}
       <WhatSection form={form} />
       <WhereSection form={form} />
-      <WhenSection form={form} limits={limits} isNew={!event} />
+      <WhenSection form={form} limits={limits} canRepeat={!event && type === 'meetup'} />
       <WhoSection form={form} limits={limits} isNew={!event} />
     </Screen>
   );

@@ -12,7 +12,7 @@ const COMMON_LENGTHS = [60, 90, 120, 180, 240].map((minutes) => ({
   label: formatDuration(minutes),
 }));
 
-export default function WhenSection({ form: { control, setValue }, limits, isNew }) {
+export default function WhenSection({ form: { control, setValue }, limits, canRepeat }) {
   const durationMin = useWatch({ control, name: 'durationMin' });
   return (
     <Section title={words.when} icon="calendar-outline">
@@ -29,7 +29,7 @@ export default function WhenSection({ form: { control, setValue }, limits, isNew
         value={durationMin}
         onChange={(minutes) => setValue('durationMin', minutes, { shouldValidate: true })}
       />
-      {isNew ? <RepeatFields control={control} /> : null}
+      {canRepeat ? <RepeatFields control={control} /> : null}
     </Section>
   );
 }

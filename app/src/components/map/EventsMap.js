@@ -1,6 +1,7 @@
 import { distanceKm, isUnderWay } from '@local-chess/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { TYPES } from '../../constants/chess';
 import { mapWords } from '../../constants/mapWords';
 import { formatStart } from '../../utils/eventTime';
 import { formatPinTime } from '../../utils/pinTime';
@@ -31,6 +32,10 @@ function describe(marker, now) {
   const told = (label) => (hasFriends ? mapWords.withFriends(label) : label);
   if (kind === 'cluster') return { ...marker, label: told(mapWords.cluster(count)) };
   const [next] = pins;
+  if (!next.startAt) {
+    const caption = TYPES.club.label;
+    return { ...marker, caption, label: mapWords.pin(next.title, next.placeName, caption) };
+  }
   const label =
     count > 1
       ? mapWords.venue(count, next.placeName)

@@ -25,7 +25,7 @@ export default function VenueChooser({ pins, now, onChoose, onClose }) {
           icon={TYPES[pin.type].icon}
           tone={TYPES[pin.type].tone}
           label={pin.title}
-          hint={summary(pin, now)}
+          hint={pin.startAt ? summary(pin, now) : TYPES.club.label}
           onPress={() => onChoose(pin)}
         />
       ))}

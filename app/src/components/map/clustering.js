@@ -7,7 +7,9 @@ const levelOf = ({ zoom }) => Math.floor(zoom + 0.3);
 /** Markers a screen away are drawn too, so that a drag does not uncover an empty map. */
 const SCREENS_DRAWN = 3;
 
-const byStart = (a, b) => new Date(a.startAt) - new Date(b.startAt);
+// A club with no session ahead has no start, and comes last.
+const startOf = ({ startAt }) => (startAt ? Date.parse(startAt) : Number.MAX_SAFE_INTEGER);
+const byStart = (a, b) => startOf(a) - startOf(b);
 
 function venueFeatures(pins) {
   const venues = new Map();

@@ -1,4 +1,5 @@
 import { isOpenState, stateNow } from '@local-chess/domain';
+import ClubLink from '../../components/clubs/ClubLink';
 import IconButton from '../../components/common/IconButton';
 import QueryView from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
@@ -49,6 +50,7 @@ function LoadedEvent({ event, updatedAt }) {
       {event.isHost ? <HostPanel event={event} /> : null}
       {isOpen && event.isGoing && event.myRsvp ? <MyRsvpSection event={event} /> : null}
       <EventDescription text={event.description} />
+      {event.clubId ? <ClubLink clubId={event.clubId} /> : null}
       <VenueSection place={event.place} onDirections={actions.showDirections} />
       <AttendeeList event={event} />
       {isOpen ? <BoardsSection event={event} /> : null}

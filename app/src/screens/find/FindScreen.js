@@ -13,6 +13,7 @@ import EventsMap from '../../components/map/EventsMap';
 import OfflineBar from '../../components/places/OfflineBar';
 import { findWords } from '../../constants/findWords';
 import { useMe } from '../../hooks/useAccount';
+import { useNearbyClubs } from '../../hooks/useClubs';
 import { useFindView } from '../../hooks/useFindView';
 import { useNearbyEvents, useNearbyPins, useNearbyRefresh } from '../../hooks/useNearbyEvents';
 import { useNow } from '../../hooks/useNow';
@@ -36,6 +37,7 @@ export default function FindScreen({ navigation }) {
   const { filters, clearFilters } = useFilters();
   const map = useNearbyPins(origin, filters, now);
   const list = useNearbyEvents(origin, filters, now);
+  const { clubs, pins, clubTotal } = useNearbyClubs(origin, filters, map.pins);
   useNearbyRefresh();
 
   const [view, setView] = useFindView();
@@ -87,17 +89,19 @@ export default function FindScreen({ navigation }) {
         {isMap && size ? (
           <EventsMap
             origin={origin}
-            pins={map.pins}
-            total={map.total}
+            pins={pins}
+            total={map.total + clubTotal}
             size={size}
             now={now}
-            onOpen={({ id }) => navigation.navigate('Event', { id })}
+            onOpen={({ id, type }) =>
+              navigation.navigate(type === 'club' ? 'Club' : 'Event', { id })
+            }
             onLocate={area.locate}
           />
         ) : null}
-        {view === 'list' ? <EventDayList {...list} now={now} empty={empty} /> : null}
+        {view === 'list' ? <EventDayList {...list} clubs={clubs} now={now} empty={empty} /> : null}
         <View style={styles.floating}>
-          {isMap && map.pins.length === 0 ? <MapStatus query={map.query} empty={empty} /> : null}
+          {isMap && pins.length === 0 ? <MapStatus query={map.query} empty={empty} /> : null}
           <PostButton isBarred={Boolean(postingBar)} onPress={post} />
         </View>
       </View>
