@@ -39,7 +39,6 @@ async function setScene(t) {
 
   const past = await host.postMeetup();
   await attend(past, subject, blocked, stranger);
-  world.clock.advance(DAY_MS);
   const hostedBefore = await subject.postMeetup({ title: MEETUP_TITLE });
   await attend(hostedBefore, blocked, host);
   await world.services.jobs.runDue();

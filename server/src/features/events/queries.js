@@ -137,6 +137,8 @@ export const sharedBy = (db, oneId, otherId, limit) =>
 export const overlapping = (db, userId, event) =>
   eventsAmong(db, attendedBy(db, [userId]))
     .select('title')
+    .where(isNotBlocked(userId, 'hostId'))
+    .where('isUnlisted', '=', 0)
     .where('id', '!=', event.id)
     .where('startAt', '<', event.endAt)
     .where('endAt', '>', event.startAt)
