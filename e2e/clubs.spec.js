@@ -29,7 +29,8 @@ test('a club is submitted and verified, and a player RSVPs to a session', async 
 }) => {
   test.slow();
   const [ann, ben, mo] = [await player(), await player({ name: 'Ben' }), await player(MODERATOR)];
-  const organiser = await open(ann, '/my-clubs');
+  const organiser = await open(ann, '/profile');
+  await row(organiser, /My clubs/).click();
   await button(organiser, 'Submit a club').click();
   await field(organiser, 'Club name').fill('Rook Club');
   await tab(organiser, 'Drop a pin').click();
@@ -52,7 +53,8 @@ test('a club is submitted and verified, and a player RSVPs to a session', async 
   const visitor = await open(ben, organiser.url());
   await expect(shown(visitor, 'This club is not listed')).toBeVisible();
 
-  const moderator = await open(mo, '/moderate');
+  const moderator = await open(mo, '/profile');
+  await row(moderator, /Moderation/).click();
   await button(moderator, 'Verify').click();
   await expect(shown(moderator, 'No clubs are waiting')).toBeVisible();
 

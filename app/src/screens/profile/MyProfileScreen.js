@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import ActivityButton from '../../components/activity/ActivityButton';
+import RoleRows from '../../components/clubs/RoleRows';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
@@ -49,6 +50,7 @@ export default function MyProfileScreen({ navigation }) {
         </View>
       </IdentityCard>
       <MyEventsStrip />
+      <RoleRows me={me} />
     </Screen>
   );
 }
