@@ -26,6 +26,18 @@ test('data from a newer release is refused, and the signing secret outlives a re
   await assert.rejects(openDatabase(config), /newer release/);
 });
 
+test('a route with no body takes any content type', async (t) => {
+  const { request, player } = await startWorld(t);
+  const authorization = `Bearer ${(await player()).accessToken}`;
+  for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
+    const { status } = await request('POST', '/me/notifications/read', '', {
+      authorization,
+      'content-type': type,
+    });
+    assert.equal(status, 204);
+  }
+});
+
 test('a bad setting is named', () => {
   assert.throws(() => readConfig({}, { SMTP_URL: 'mail.example.org' }), /SMTP_URL/);
 });

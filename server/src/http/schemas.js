@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import compileSerializer from 'fast-json-stringify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { invalidIssues } from '../errors.js';
+import { invalid, invalidIssues } from '../errors.js';
 
 const serializers = new WeakMap();
 
@@ -41,11 +41,14 @@ export async function applySchemas(app, version) {
         serialize(schema, value),
   );
 
-  // Clients often label a request as JSON although it has no body.
+  // Clients often give a request a content type although it has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text ? parseJson(request, text, done) : done(null),
-  );
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, text, done) => {
+    if (!text) return done(null);
+    if (request.headers['content-type']?.includes('json')) return parseJson(request, text, done);
+    done(invalid({ body: 'Send JSON, with Content-Type: application/json.' }));
+  });
 
   await app.register(swagger, {
     openapi: {
