@@ -11,10 +11,8 @@ const SETTINGS = ['DATABASE_URL', 'SMTP_URL', 'MAPBOX_TOKEN', 'PUBLIC_URL', 'MOD
 const WITHOUT_SETTINGS = Object.fromEntries(SETTINGS.map((name) => [name, undefined]));
 const WITHOUT_PROVIDERS = { LICHESS_URL: NOWHERE, CHESSCOM_URL: NOWHERE };
 
-/** Starts the real server on a free loopback port, with an empty database of its own. */
-export async function startServer({ args = ['start', '--stand-in'], env } = {}) {
-  const data = await mkdtemp(join(tmpdir(), 'local-chess-'));
-  const child = spawn(process.execPath, [CLI, ...args, '--port', '0', '--data', data], {
+async function launch({ args = ['start', '--stand-in'], env }, data, port) {
+  const child = spawn(process.execPath, [CLI, ...args, '--port', port, '--data', data], {
     env: {
       ...process.env,
       ...WITHOUT_SETTINGS,
@@ -30,7 +28,6 @@ export async function startServer({ args = ['start', '--stand-in'], env } = {}) 
   async function stop() {
     child.kill('SIGTERM');
     await closed;
-    await rm(data, { recursive: true, force: true });
   }
 
   const url = await new Promise((resolve) => {
@@ -48,4 +45,25 @@ export async function startServer({ args = ['start', '--stand-in'], env } = {}) 
     throw new Error(`The server did not start:\n${output}`);
   }
   return { url, stop, output: () => output };
+}
+
+/** Starts the real server on a free loopback port, with an empty database of its own. */
+export async function startServer(options = {}) {
+  const data = await mkdtemp(join(tmpdir(), 'local-chess-'));
+  const removeData = () => rm(data, { recursive: true, force: true });
+  let running = await launch(options, data, '0').catch(async (error) => {
+    await removeData();
+    throw error;
+  });
+  return {
+    url: running.url,
+    output: () => running.output(),
+    stop: () => running.stop().then(removeData),
+    /** Stops, awaits `whileDown`, and comes back at the same address with the same data. */
+    async restart(whileDown) {
+      await running.stop();
+      await whileDown?.();
+      running = await launch(options, data, new URL(running.url).port);
+    },
+  };
 }

@@ -23,7 +23,7 @@ export function useThreadMessages(otherId, conversationId) {
   const queryClient = useQueryClient();
   const query = useQuery({
     queryKey: historyKey(conversationId),
-    queryFn: () => catchUp(queryClient, conversationId),
+    queryFn: () => catchUp(queryClient, conversationId, otherId),
     enabled: Boolean(conversationId),
     staleTime: 0,
     meta: { persist: true },

@@ -44,7 +44,7 @@ export default function HomeTabs() {
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.captionStrong,
-        tabBarBadgeStyle: { color: colors.onPrimary },
+        tabBarBadgeStyle: { color: colors.onPrimary, boxShadow: `0 0 0 2px ${colors.card}` },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >

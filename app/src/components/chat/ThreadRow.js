@@ -32,9 +32,15 @@ function DayDivider({ sentAt }) {
 
 /** A link to an event that the reader may not see stays a plain link. */
 function LinkedMeetup({ id, isMine }) {
+  const { colors } = useTheme();
   const { data, error } = useEvent(id);
   if (!data || error?.code === 'not_found') return null;
-  return <EventCard event={data} style={[styles.card, isMine && styles.end]} />;
+  return (
+    <EventCard
+      event={data}
+      style={[styles.card, { borderColor: colors.border }, isMine && styles.end]}
+    />
+  );
 }
 
 function Failure({ message }) {
@@ -81,7 +87,7 @@ const styles = StyleSheet.create({
   row: { gap: space.xs, paddingVertical: 3 },
   divider: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginVertical: space.sm },
   rule: { flex: 1, height: 1 },
-  card: { width: '92%' },
+  card: { width: '92%', borderWidth: 1 },
   end: { alignSelf: 'flex-end' },
   failure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   why: { flexShrink: 1, textAlign: 'right' },

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { threadWords as words } from '../../constants/chatWords';
 import { commonWords } from '../../constants/commonWords';
+import { useTranscriptScroll } from '../../hooks/useTranscriptScroll';
 import { space, useTheme } from '../../theme';
 import Banner from '../common/Banner';
 import IconButton from '../common/IconButton';
@@ -29,14 +30,9 @@ function OlderMessages({ older }) {
 /** The list is inverted: it rests on the latest message, and older pages extend its far end. */
 export default function Transcript({ rows, other, older }) {
   const { colors, shadows } = useTheme();
-  const list = useRef(null);
+  const { list, toLatest, stopSeeking, approachMarker } = useTranscriptScroll(rows);
   const [isAway, setAway] = useState(false);
   const [selected, setSelected] = useState(null);
-  const justSentId = rows[0].status === 'sending' ? rows[0].id : null;
-
-  useEffect(() => {
-    if (justSentId) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [justSentId]);
 
   return (
     <View style={styles.fill}>
@@ -56,6 +52,8 @@ export default function Transcript({ rows, other, older }) {
         onEndReached={() => !older.hasFailed && older.load()}
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) => setAway(nativeEvent.contentOffset.y > AWAY_FROM_LATEST)}
+        onScrollToIndexFailed={approachMarker}
+        onScrollBeginDrag={stopSeeking}
         scrollEventThrottle={100}
         ListFooterComponent={<OlderMessages older={older} />}
         contentContainerStyle={styles.content}
@@ -65,7 +63,7 @@ export default function Transcript({ rows, other, older }) {
           icon="chevron-down"
           tone="primary"
           label={words.toLatest}
-          onPress={() => list.current.scrollToOffset({ offset: 0, animated: false })}
+          onPress={toLatest}
           style={[styles.jump, shadows.floating, { backgroundColor: colors.card }]}
         />
       ) : null}

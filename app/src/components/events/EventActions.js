@@ -1,5 +1,6 @@
 import { isOpenState, stateNow } from '@local-chess/domain';
 import { useNavigation } from '@react-navigation/native';
+import { recipientWords } from '../../constants/chatWords';
 import { eventWords } from '../../constants/eventWords';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
@@ -45,6 +46,12 @@ export default function EventActions({ event, actions }) {
             label={words.invite}
             disabled={!isOnline}
             onPress={() => navigation.navigate('Invite', { eventId: event.id })}
+          />
+          <Row
+            icon="paper-plane-outline"
+            label={recipientWords.sendMeetup}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('NewConversation', { eventId: event.id })}
           />
         </>
       ) : null}

@@ -1,11 +1,13 @@
 import { seatsLeft, stateNow } from '@local-chess/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { recipientWords } from '../../constants/chatWords';
 import { skillRangeLabel, SPEEDS, TYPES } from '../../constants/chess';
 import { eventWords } from '../../constants/eventWords';
 import { useNow } from '../../hooks/useNow';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
 import { dayHeading, formatTimeRange } from '../../utils/eventTime';
+import MessageButton from '../chat/MessageButton';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Card from '../common/Card';
@@ -87,6 +89,9 @@ export default function EventSummary({ event }) {
         <Fact icon={speed.icon} label={words.timeControl} value={speed.label} hint={speed.hint} />
         <Fact icon="stats-chart-outline" label={words.skill} value={skillRangeLabel(event)} />
       </View>
+      {event.host && !event.isHost ? (
+        <MessageButton compact player={event.host} label={recipientWords.messageHost} />
+      ) : null}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { TYPES } from '../../constants/chess';
 import { PROFILE_WORDS as words } from '../../constants/playerWords';
 import { useRelationship } from '../../hooks/useFriends';
 import { formatLocal } from '../../utils/eventTime';
+import MessageButton from '../chat/MessageButton';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Row from '../common/Row';
@@ -44,6 +45,7 @@ export default function PlayerDetails({ player }) {
         ) : (
           <FriendButton player={player} compact={false} />
         )}
+        <MessageButton player={player} offersFriendship={false} />
       </IdentityCard>
       <Section flush={mutualEvents.length > 0} icon="calendar-outline" title={words.mutualEvents}>
         {mutualEvents.length === 0 ? <AppText tone="muted">{words.noMutualEvents}</AppText> : null}

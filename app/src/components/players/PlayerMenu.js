@@ -2,35 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { PROFILE_WORDS } from '../../constants/playerWords';
 import { BLOCK_WORDS, REPORT_WORDS } from '../../constants/safetyWords';
+import { useAskToBlock } from '../../hooks/useAskToBlock';
 import { useOnline } from '../../hooks/useOnline';
-import { useBlock } from '../../hooks/useSafety';
-import { confirm, toast } from '../../stores/overlays';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import Sheet from '../common/Sheet';
 
-export default function PlayerMenu({ player: { id, displayName: name }, onBlocked }) {
+export default function PlayerMenu({ player, onBlocked }) {
+  const { id, displayName: name } = player;
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
-  const block = useBlock();
+  const askToBlock = useAskToBlock(player);
   const isOnline = useOnline();
 
   async function askAndBlock() {
-    const isSure = await confirm({
-      title: BLOCK_WORDS.question(name),
-      message: BLOCK_WORDS.effect,
-      confirmLabel: BLOCK_WORDS.block,
-      destructive: true,
-    });
+    const isBlocked = await askToBlock();
     setOpen(false);
-    if (!isSure) return;
-    try {
-      await block.mutateAsync(id);
-      toast(BLOCK_WORDS.done(name));
-      onBlocked();
-    } catch (error) {
-      toast(error.message);
-    }
+    if (isBlocked) onBlocked();
   }
 
   function report() {

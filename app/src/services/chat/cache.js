@@ -8,12 +8,15 @@ const THREADS_KEY = ['chat', 'thread'];
 export const threadKey = (userId) => [...THREADS_KEY, userId];
 export const historyKey = (conversationId) => ['chat', 'history', conversationId];
 
-/** Reads back from the newest message until it meets what the device already has. */
-export async function catchUp(queryClient, conversationId) {
+/** Reads back from the newest message until it meets what the device has, and all that is unread. */
+export async function catchUp(queryClient, conversationId, otherId) {
   const cached = () => queryClient.getQueryData(historyKey(conversationId));
   const target = catchUpSeq(cached());
+  const stopsShort = ({ messages }) =>
+    messages.at(-1).seq > target ||
+    messages.filter(({ senderId }) => senderId === otherId).at(-1)?.readAt === null;
   const pages = [await fetchMessages(conversationId)];
-  while (pages.at(-1).nextCursor && pages.at(-1).messages.at(-1).seq > target) {
+  while (pages.at(-1).nextCursor && stopsShort(pages.at(-1))) {
     pages.push(await fetchMessages(conversationId, pages.at(-1).nextCursor));
   }
   // The cache is read again, since frames may have added to it meanwhile.
