@@ -10,7 +10,7 @@ export async function up(db) {
     .addColumn('timeZone', 'text', (column) => column.notNull())
     .addColumn('cell', 'integer', (column) => column.notNull())
     .addColumn('searchKey', 'text', (column) => column.notNull())
-    // 'starter' for a bundled venue, 'pin' for a host's own.
+    // 'starter' for a bundled venue, 'import' for an operator's, 'pin' for a host's own.
     .addColumn('source', 'text', (column) => column.notNull())
     .addColumn('authorId', 'text', (column) => column.references('users.id').onDelete('set null'))
     // Pins that mark the same spot share this value.

@@ -1,4 +1,5 @@
 import { cellOf, cellsAround, RADIUS_KM } from '@local-chess/domain';
+import { sql } from 'kysely';
 import { venueKey } from './ranking.js';
 
 const PLACE_COLUMNS = ['id', 'name', 'address', 'lat', 'lng', 'cityName', 'timeZone'];
@@ -37,6 +38,10 @@ const isAround = (point, radiusKm) => (eb) =>
     eb('lat', '<=', point.lat + radiusKm / MIN_KM_PER_DEGREE),
   ]);
 
+// `words` come from a search key, so hold no wildcards.
+const hasWords = (words) => (eb) =>
+  eb.and(words.map((word) => eb('searchKey', 'like', `%${word}%`)));
+
 const standingPins = (db) =>
   db
     .selectFrom('places')
@@ -51,13 +56,28 @@ export const findUsablePlace = (db, userId, id) =>
     .where(isUsableBy(userId))
     .executeTakeFirst();
 
-/** The pins that search may show a player. `words` come from a search key, so hold no wildcards. */
+/** The pins that search may show a player. */
 export const findOfferedPins = (db, userId, { words, near }) =>
   standingPins(db)
     .where(isUsableBy(userId))
-    .where((eb) => eb.and(words.map((word) => eb('searchKey', 'like', `%${word}%`))))
+    .where(hasWords(words))
     .$if(Boolean(near), (query) => query.where(isAround(near, RADIUS_KM)))
     .orderBy('createdAt', 'desc')
+    .limit(MAX_CANDIDATES)
+    .execute();
+
+const roughDistanceFrom = ({ lat, lng }) =>
+  sql`abs(lat - ${lat}) + abs(lng - ${lng}) * ${Math.cos((lat * Math.PI) / 180)}`;
+
+/** The nearest imported venues that match, or with no position, those with the shortest names. */
+export const findImportedVenues = (db, { words, near }) =>
+  db
+    .selectFrom('places')
+    .select(PLACE_COLUMNS)
+    .where('source', '=', 'import')
+    .where(hasWords(words))
+    .$if(Boolean(near), (query) => query.where(isAround(near, RADIUS_KM)))
+    .orderBy(near ? roughDistanceFrom(near) : sql`length(name)`)
     .limit(MAX_CANDIDATES)
     .execute();
 
@@ -65,12 +85,16 @@ export const findPinsAround = (db, point, radiusKm) =>
   standingPins(db).where(isAround(point, radiusKm)).orderBy('createdAt').execute();
 
 /** Two hosts may be first to use a bundled venue at once, so an existing id is left alone. */
-export const insertPlace = (db, place) =>
-  db
+export async function insertPlaces(db, places) {
+  const { numInsertedOrUpdatedRows } = await db
     .insertInto('places')
-    .values({ ...place, cell: cellOf(place), searchKey: venueKey(place) })
+    .values(places.map((place) => ({ ...place, cell: cellOf(place), searchKey: venueKey(place) })))
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
+    .executeTakeFirst();
+  return Number(numInsertedOrUpdatedRows);
+}
+
+export const insertPlace = (db, place) => insertPlaces(db, [place]);
 
 export const withdrawPin = (db, id) =>
   db

@@ -3,6 +3,7 @@ import { distanceKm, RADIUS_KM } from '@local-chess/domain';
 import { invalid } from '../../errors.js';
 import { searchKey } from '../../gazetteer/searchKey.js';
 import {
+  findImportedVenues,
   findOfferedPins,
   findPinsAround,
   findUsablePlace,
@@ -25,7 +26,11 @@ export function createPlaces({ db, gazetteer, clock }) {
     const bundled = [...starterVenues.values()].filter((venue) =>
       words.every((word) => venue.searchKey.includes(word)),
     );
-    const venues = [...bundled, ...(await findOfferedPins(db, userId, { words, near }))];
+    const venues = [
+      ...bundled,
+      ...(await findOfferedPins(db, userId, { words, near })),
+      ...(await findImportedVenues(db, { words, near })),
+    ];
     return near ? venues.filter((venue) => distanceKm(venue, near) <= RADIUS_KM) : venues;
   }
 

@@ -18,7 +18,7 @@ export function readStarterRows() {
 }
 
 // A version 8 UUID from the content. Stored places never change, so a corrected row is a new one.
-function idOf({ name, address, lat, lng }) {
+export function venueId({ name, address, lat, lng }) {
   const hex = createHash('sha256')
     .update(JSON.stringify([name, address, lat, lng]))
     .digest('hex');
@@ -29,7 +29,7 @@ function idOf({ name, address, lat, lng }) {
 export function loadStarterVenues(gazetteer) {
   const venues = readStarterRows().map(({ cityId, chess, ...row }) => {
     const { name: cityName, timeZone } = gazetteer.cityById(cityId);
-    const venue = { ...row, id: idOf(row), cityName, timeZone, isChessSpot: chess === 'yes' };
+    const venue = { ...row, id: venueId(row), cityName, timeZone, isChessSpot: chess === 'yes' };
     return [venue.id, { ...venue, searchKey: venueKey(venue) }];
   });
   return new Map(venues);
