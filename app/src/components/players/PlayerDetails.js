@@ -8,6 +8,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Row from '../common/Row';
 import Section from '../common/Section';
+import ProfileRatings from '../ratings/ProfileRatings';
 import FriendButton from './FriendButton';
 import IdentityCard from './IdentityCard';
 import PlayerRow from './PlayerRow';
@@ -21,14 +22,17 @@ export default function PlayerDetails({ player }) {
 
   if (relationship === 'self') {
     return (
-      <IdentityCard {...identity}>
-        <Button
-          variant="outline"
-          icon="create-outline"
-          label={words.edit}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-      </IdentityCard>
+      <>
+        <IdentityCard {...identity}>
+          <Button
+            variant="outline"
+            icon="create-outline"
+            label={words.edit}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </IdentityCard>
+        <ProfileRatings links={player.ratings} />
+      </>
     );
   }
 
@@ -47,6 +51,7 @@ export default function PlayerDetails({ player }) {
         )}
         <MessageButton player={player} offersFriendship={false} />
       </IdentityCard>
+      <ProfileRatings links={player.ratings} />
       <Section flush={mutualEvents.length > 0} icon="calendar-outline" title={words.mutualEvents}>
         {mutualEvents.length === 0 ? <AppText tone="muted">{words.noMutualEvents}</AppText> : null}
         {mutualEvents.map((event) => (

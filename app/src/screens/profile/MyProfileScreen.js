@@ -7,6 +7,7 @@ import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import MyEventsStrip from '../../components/events/MyEventsStrip';
 import IdentityCard from '../../components/players/IdentityCard';
+import MyRatings from '../../components/ratings/MyRatings';
 import { PROFILE_WORDS as words } from '../../constants/playerWords';
 import { useMe } from '../../hooks/useAccount';
 import { useShareProfile } from '../../hooks/useShareLink';
@@ -50,6 +51,7 @@ export default function MyProfileScreen({ navigation }) {
         </View>
       </IdentityCard>
       <MyEventsStrip />
+      <MyRatings myId={me.id} />
       <RoleRows me={me} />
     </Screen>
   );
