@@ -29,7 +29,7 @@ export const REPORT_WORDS = {
   alsoBlock: (targetType, name) =>
     ({
       user: `Also block ${name}`,
-      event: `Also block the ${targetType === 'message' ? 'sender' : 'host'}`,
+      event: 'Also block the host',
       message: 'Also block the sender',
     })[targetType],
   next: 'Your report is stored for the people who run this server. The other player is not told who sent it.',
