@@ -135,3 +135,41 @@ test('a moderator hides an event, suspends its host and undoes both', async ({ p
   expect((await ann.get('/me')).status).toBe('active');
   expect((await ben.get(`/events/${id}`)).state).toBe('live');
 });
+
+test('a moderator rejects a club and dismisses a report, and a suspension shows at once', async ({
+  player,
+  open,
+}) => {
+  const [ann, ben, mo] = [await player(), await player({ name: 'Ben' }), await player(MODERATOR)];
+  const { id } = await listedClub(ann, mo);
+  await ben.post('/reports', { targetType: 'club', targetId: id, reason: 'Closed down' });
+  await ann.patch(`/clubs/${id}`, { name: 'Renamed Club' });
+
+  const page = await open(mo, '/moderate');
+  await tab(page, /Reports/).click();
+  await button(card(page, 'Closed down'), 'Dismiss').click();
+  await expect(shown(page, 'No open reports')).toBeVisible();
+  await tab(page, /Clubs/).click();
+  await button(card(page, 'Renamed Club'), 'Reject').click();
+  await agree(page, 'Reject');
+  await expect.poll(async () => (await ann.get(`/clubs/${id}`)).verification).toBe('rejected');
+
+  const form = await open(ben, '/post');
+  await expect(field(form, 'Title')).toBeVisible();
+  await mo.post(`/moderation/users/${ben.id}/suspend`);
+  await expect(shown(form, /suspended/)).toBeVisible();
+});
+
+test('an organiser cancels one date of a session', async ({ player, open }) => {
+  const ann = await player();
+  const sessionRules = [
+    { weekday: 2, startTime: '19:00', durationMin: 120, timeControl: 'rapid', capacity: 10 },
+  ];
+  const { id, sessions } = await listedClub(ann, await player(MODERATOR), { sessionRules });
+  const page = await open(ann, `/e/${sessions.at(-1).id}`);
+  await button(page, 'Cancel event').click();
+  await button(page, 'Yes, cancel it').click();
+  const cancelled = async () =>
+    (await ann.get(`/clubs/${id}`)).sessions.filter(({ state }) => state === 'cancelled');
+  await expect.poll(cancelled).toMatchObject([{ id: sessions.at(-1).id }]);
+});

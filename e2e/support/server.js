@@ -59,6 +59,16 @@ export async function startServer(options = {}) {
     url: running.url,
     output: () => running.output(),
     stop: () => running.stop().then(removeData),
+    /** Comes back with its clock that far ahead, so that events have begun or ended. */
+    async skipAhead(ms) {
+      await running.stop();
+      const shift = `const{now}=Date;Date.now=()=>now()+${ms}`;
+      const env = {
+        ...options.env,
+        NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(shift)}`,
+      };
+      running = await launch({ ...options, env }, data, new URL(running.url).port);
+    },
     /** Stops, awaits `whileDown`, and comes back at the same address with the same data. */
     async restart(whileDown) {
       await running.stop();

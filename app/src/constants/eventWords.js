@@ -116,8 +116,6 @@ export const eventWords = {
     calendar: 'Add to calendar',
     report: 'Report',
     shareText: (event) => `${event.title}: ${formatLocal(event.startLocal)}, ${event.place.name}`,
-    linkCopied: 'Link copied',
-    shareFailed: (url) => `Sharing did not work. The link is ${url}`,
     calendarFailed: 'The calendar file could not be made. Try again.',
     positionCopied: (position) => `Copied ${position}. Paste it into any map.`,
     noMapsApp: (position) => `No maps app was found. The venue is at ${position}.`,

@@ -3,17 +3,15 @@ import { setStringAsync } from 'expo-clipboard';
 import { eventWords } from '../constants/eventWords';
 import { openDirections } from '../services/directions';
 import { fetchCalendarText } from '../services/events';
-import { webUrl } from '../services/http';
 import { offerFile } from '../services/offerFile';
-import { shareEventLink } from '../services/shareEventLink';
 import { toast } from '../stores/overlays';
-import { useConfig } from './useConfig';
+import { useShareLink } from './useShareLink';
 
 const words = eventWords.actions;
 
 /** The ways in which an event leaves the app: as a link, a calendar entry or a route. */
 export function useEventActions(event) {
-  const publicUrl = useConfig().data?.publicUrl;
+  const shareLink = useShareLink();
   const calendar = useMutation({
     networkMode: 'always',
     mutationFn: async () =>
@@ -25,16 +23,6 @@ export function useEventActions(event) {
     onError: (error) => toast(error.code === 'offline' ? error.message : words.calendarFailed),
   });
 
-  async function share() {
-    const path = `/e/${event.id}`;
-    const url = publicUrl ? publicUrl.replace(/\/$/, '') + path : webUrl(path);
-    try {
-      if (await shareEventLink({ text: words.shareText(event), url })) toast(words.linkCopied);
-    } catch {
-      toast(words.shareFailed(url));
-    }
-  }
-
   async function copyPosition() {
     const position = `${event.place.lat}, ${event.place.lng}`;
     const isCopied = await setStringAsync(position).catch(() => false);
@@ -42,7 +30,7 @@ export function useEventActions(event) {
   }
 
   return {
-    share,
+    share: () => shareLink(words.shareText(event), `/e/${event.id}`),
     addToCalendar: () => calendar.mutate(),
     isAddingToCalendar: calendar.isPending,
     showDirections: () => openDirections(event.directions).catch(copyPosition),

@@ -1,14 +1,13 @@
 import { PROFILE_WORDS as words } from '../constants/playerWords';
-import { webUrl } from '../services/http';
-import { shareEventLink as shareLink } from '../services/shareEventLink';
+import { shareLink } from '../services/shareLink';
 import { toast } from '../stores/overlays';
-import { useConfig } from './useConfig';
+import { useAppLink } from './useAppLink';
 
 /** Gives a function that hands one of the app's own paths to the system's share sheet. */
 export function useShareLink() {
-  const publicUrl = useConfig().data?.publicUrl;
+  const linkTo = useAppLink();
   return async (text, path) => {
-    const url = publicUrl ? `${publicUrl.replace(/\/$/, '')}${path}` : webUrl(path);
+    const url = linkTo(path);
     try {
       if (await shareLink({ text, url })) toast(words.linkCopied);
     } catch {

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 
 /** Resolves to true when the browser has no share sheet and the link was copied instead. */
-export async function shareEventLink({ text, url }) {
+export async function shareLink({ text, url }) {
   if (!navigator.share) {
     if (!(await setStringAsync(url))) throw new Error('The clipboard refused the link.');
     return true;
