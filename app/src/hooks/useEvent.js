@@ -34,6 +34,8 @@ export function storeInLists(queryClient, event) {
       { ...state.data, pages: state.data.pages.map(patch) },
       { updatedAt: state.dataUpdatedAt },
     );
+    // A reply that is already on its way was read before this change, and would undo it.
+    if (state.fetchStatus === 'fetching') queryClient.invalidateQueries({ queryKey, exact: true });
   }
 }
 
