@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import accountRoutes from './features/account/routes.js';
 import credentialRoutes, { signInRoutes } from './features/auth/routes.js';
@@ -17,9 +16,9 @@ import ratingRoutes from './features/ratings/routes.js';
 import { sendFailure } from './http/failures.js';
 import { guard, limitRate } from './http/guards.js';
 import { applySchemas } from './http/schemas.js';
+import { acceptSockets, socketRoute } from './http/socketRoute.js';
 import statusRoutes from './http/statusRoutes.js';
 import { serveWebApp } from './http/webApp.js';
-import socketRoute, { MAX_FRAME_BYTES } from './realtime/sockets.js';
 import { createServices } from './services.js';
 import { version } from './version.js';
 
@@ -83,7 +82,7 @@ export async function buildApp(outside) {
 
   await applySchemas(app, version);
   await guard(app, services);
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await acceptSockets(app);
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['gzip'],

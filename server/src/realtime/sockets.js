@@ -1,105 +1,157 @@
 import { randomUUID } from 'node:crypto';
 import { HEARTBEAT_MS, SOCKET_CLOSE, clientFrame, id } from '@local-chess/domain';
 import { Refusal } from '../errors.js';
+import { SOCKET_LIMITS, isTooDeep } from '../http/limits.js';
 import { topics } from './bus.js';
-
-export const MAX_FRAME_BYTES = 16 * 1024;
-const MAX_UNSENT_BYTES = 1024 * 1024;
-const MAX_WAITING_FRAMES = 200;
-const MAX_SOCKETS_A_PLAYER = 20;
 
 function readFrame(bytes) {
   try {
-    return JSON.parse(bytes);
+    const frame = JSON.parse(bytes);
+    return isTooDeep(frame) ? null : frame;
   } catch {
     return null;
   }
 }
 
-/** One connection to `/ws`: signs it in, then hands its frames to the features, in order. */
-function serve(socket, { auth, bus, clock, frameHandlers, log }) {
-  const subscriptions = new Map();
-  let queue = Promise.resolve();
-  let waiting = 0;
-  let token = null;
-  let expiresAt = clock.now() + HEARTBEAT_MS;
-  let isAlive = true;
-  let lease = null;
+/**
+ * One connection to `/ws`: signs it in, then hands its frames to the features, in order.
+ * It is a class so that thousands of idle sockets share their methods.
+ */
+export class Client {
+  id = randomUUID();
+  #socket;
+  #parts;
+  #subscriptions = new Map();
+  /** Frames as bytes, and the client's own steps as functions. */
+  #inbox = [];
+  #isWorking = false;
+  #windowEndsAt = 0;
+  #framesInWindow = 0;
+  #token = null;
+  #userId = null;
+  #expiresAt = Infinity;
+  #isAlive = true;
+  #isRefused = false;
+  #lease = null;
 
-  const client = {
-    id: randomUUID(),
-    close: (code) => socket.close(code),
-    send(frame) {
-      if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-      else socket.send(JSON.stringify(frame));
-    },
-    /** Keeps one `{renew, release}` for as long as the socket lives. Null gives it up. */
-    async hold(next) {
-      const previous = lease;
-      lease = next;
-      await (next ? next.renew() : previous?.release());
-    },
-    /** Puts a topic, or null for none, in the named slot. */
-    follow(slot, topic) {
-      subscriptions.get(slot)?.();
-      const isOpen = socket.readyState === socket.OPEN;
-      subscriptions.set(slot, topic && isOpen ? bus.subscribe(topic, client) : null);
-    },
-  };
+  /** `onEnded` runs once the socket has closed and its last frame is dealt with. */
+  constructor(socket, parts, onEnded) {
+    this.#socket = socket;
+    this.#parts = parts;
+    const heartbeat = setInterval(() => this.#beat(), HEARTBEAT_MS);
 
-  async function signIn(frame) {
-    const user = await auth.authenticate(frame.token);
-    if (!bus.isListening()) return client.close(SOCKET_CLOSE.restarting);
-    if (!token && bus.count(topics.user(user.id)) >= MAX_SOCKETS_A_PLAYER) {
-      return client.close(SOCKET_CLOSE.tooMany);
+    socket.on('pong', () => (this.#isAlive = true));
+    socket.on('ping', () => this.#admit());
+    socket.on('message', (bytes) => this.#admit() && this.#enqueue(bytes));
+    socket.on('close', () => {
+      clearInterval(heartbeat);
+      for (const slot of this.#subscriptions.keys()) this.follow(slot, null);
+      this.#enqueue(() => this.hold(null).finally(onEnded));
+    });
+  }
+
+  send(frame) {
+    if (this.#socket.bufferedAmount > SOCKET_LIMITS.unsentBytes) this.close(SOCKET_CLOSE.tooSlow);
+    else this.#socket.send(JSON.stringify(frame));
+  }
+
+  /** Frames that still wait are dropped: a client sends again whatever was not confirmed. */
+  close(code, reason) {
+    this.#isRefused = true;
+    this.#socket.close(code, reason);
+  }
+
+  /** Names the limit that was passed, and closes. */
+  turnAway(reason) {
+    this.send({ type: 'error', error: 'rate_limited', reason });
+    this.close(SOCKET_CLOSE.tooMany, reason);
+  }
+
+  /** Keeps one `{renew, release}` for as long as the socket lives. Null gives it up. */
+  async hold(next) {
+    const previous = this.#lease;
+    this.#lease = next;
+    await (next ? next.renew() : previous?.release());
+  }
+
+  /** Puts a topic, or null for none, in the named slot. */
+  follow(slot, topic) {
+    this.#subscriptions.get(slot)?.();
+    const isOpen = this.#socket.readyState === this.#socket.OPEN;
+    this.#subscriptions.set(slot, topic && isOpen ? this.#parts.bus.subscribe(topic, this) : null);
+  }
+
+  #admit() {
+    if (this.#isRefused) return false;
+    const { frames, waitingFrames } = SOCKET_LIMITS;
+    const now = this.#parts.clock.now();
+    if (now >= this.#windowEndsAt) {
+      this.#windowEndsAt = now + frames.windowMs;
+      this.#framesInWindow = 0;
     }
-    token = frame.token;
-    expiresAt = user.tokenExpiresAt;
-    client.follow('user', topics.user(user.id));
-    client.follow('session', topics.session(user.sessionId));
-    client.send({ type: 'ready' });
+    if (++this.#framesInWindow <= frames.max && this.#inbox.length < waitingFrames) return true;
+    this.turnAway('frames');
+    return false;
   }
 
-  async function answer(raw) {
+  #enqueue(item) {
+    this.#inbox.push(item);
+    if (!this.#isWorking) this.#work();
+  }
+
+  async #work() {
+    this.#isWorking = true;
+    while (this.#inbox.length) {
+      const item = this.#inbox.shift();
+      try {
+        await (typeof item === 'function' ? item() : this.#answer(item));
+      } catch (error) {
+        this.#fail(error);
+      }
+    }
+    this.#isWorking = false;
+  }
+
+  #answer(bytes) {
+    if (this.#isRefused) return;
+    const raw = readFrame(bytes);
     const { data: frame } = clientFrame.safeParse(raw);
-    if (frame?.type === 'auth') return signIn(frame);
-    if (!token) return client.close(SOCKET_CLOSE.unauthorized);
-    if (frame?.type === 'ping') return client.send({ type: 'pong' });
+    if (frame?.type === 'auth') return this.#signIn(frame.token);
+    if (!this.#token) return this.close(SOCKET_CLOSE.unauthorized);
+    if (frame?.type === 'ping') return this.send({ type: 'pong' });
+    const { auth, frameHandlers } = this.#parts;
     const handle = frameHandlers[frame?.type];
-    if (!handle)
-      return client.send({ type: 'error', error: 'invalid', id: id.safeParse(raw?.id).data });
-    return handle(await auth.authenticate(token), frame, client);
+    if (handle) return auth.authenticate(this.#token).then((user) => handle(user, frame, this));
+    this.send({ type: 'error', error: 'invalid', id: id.safeParse(raw?.id).data });
   }
 
-  function fail(error) {
-    if (error.status === 401) return client.close(SOCKET_CLOSE.unauthorized);
-    if (error instanceof Refusal) return client.send({ type: 'error', error: 'not_allowed' });
-    log.error({ err: error }, 'A frame failed');
-    client.close(SOCKET_CLOSE.restarting);
+  async #signIn(token) {
+    const { auth, bus } = this.#parts;
+    const user = await auth.authenticate(token);
+    if (!bus.isListening()) return this.close(SOCKET_CLOSE.restarting);
+    if (user.id !== this.#userId && bus.count(topics.user(user.id)) >= SOCKET_LIMITS.aPlayer) {
+      return this.turnAway('sockets');
+    }
+    this.#token = token;
+    this.#userId = user.id;
+    this.#expiresAt = user.tokenExpiresAt;
+    this.follow('user', topics.user(user.id));
+    this.follow('session', topics.session(user.sessionId));
+    this.send({ type: 'ready' });
   }
 
-  const enqueue = (step) => (queue = queue.then(step).catch(fail));
+  #fail(error) {
+    if (error.status === 401) return this.close(SOCKET_CLOSE.unauthorized);
+    if (error instanceof Refusal) return this.send({ type: 'error', error: 'not_allowed' });
+    this.#parts.log.error({ err: error }, 'A frame failed');
+    this.close(SOCKET_CLOSE.restarting);
+  }
 
-  const heartbeat = setInterval(() => {
-    if (!isAlive) return socket.terminate();
-    if (clock.now() >= expiresAt) return client.close(SOCKET_CLOSE.unauthorized);
-    isAlive = false;
-    socket.ping();
-    enqueue(() => lease?.renew());
-  }, HEARTBEAT_MS);
-
-  socket.on('pong', () => (isAlive = true));
-  socket.on('message', (bytes) => {
-    if (++waiting > MAX_WAITING_FRAMES) return client.close(SOCKET_CLOSE.tooMany);
-    enqueue(() => answer(readFrame(bytes))).then(() => waiting--);
-  });
-  socket.on('close', () => {
-    clearInterval(heartbeat);
-    enqueue(() => client.hold(null));
-    for (const slot of subscriptions.keys()) client.follow(slot, null);
-  });
-}
-
-export default function socketRoute(app, parts) {
-  app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) => serve(socket, parts));
+  #beat() {
+    if (!this.#isAlive) return this.#socket.terminate();
+    if (this.#parts.clock.now() >= this.#expiresAt) return this.close(SOCKET_CLOSE.unauthorized);
+    this.#isAlive = false;
+    this.#socket.ping();
+    if (this.#lease) this.#enqueue(() => this.#lease?.renew());
+  }
 }
