@@ -1,4 +1,8 @@
+import { ensurePackages } from './lib/install.js';
 import { main } from './lib/run.js';
 import { ensureWebBuild } from './lib/web-build.js';
 
-main(ensureWebBuild);
+main(async () => {
+  await ensurePackages();
+  await ensureWebBuild();
+});

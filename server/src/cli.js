@@ -1,103 +1,69 @@
 #!/usr/bin/env node
-import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { STAND_IN_CODE } from '@local-chess/domain';
 import { program } from 'commander';
-import { buildApp } from './app.js';
-import { readConfig } from './config.js';
-import { openDatabase } from './db/index.js';
-import { SAMPLE_EMAIL, seedDemo } from './demo/seed.js';
-import { importVenues } from './features/places/importing.js';
-import { readVenueFile } from './features/places/venueFile.js';
-import { openGazetteer } from './gazetteer/index.js';
-import { createMailer } from './mailer.js';
+import { causeOf } from './causeOf.js';
 import { version } from './version.js';
 
-const print = (line) => console.log(line);
+const ENVIRONMENT = `
+Environment:
+  DATABASE_URL          use PostgreSQL in place of SQLite and --data
+  SMTP_URL, MAIL_FROM   mail sign-in codes; without SMTP_URL they are printed here
+  PUBLIC_URL            the address that players use
+  TRUSTED_PROXIES       whose X-Forwarded-For is believed, comma-separated
+  MAPBOX_TOKEN          a public token, for a map with streets
+  MODERATOR_EMAILS      the moderators' addresses, comma-separated
 
-async function serve(config, prepare) {
-  const gazetteer = await openGazetteer({ onProgress: print });
-  const app = await buildApp({
-    config,
-    gazetteer,
-    print,
-    clock: Date,
-    mailer: createMailer(config),
-  });
+The manual, in the package's docs folder, starts at operating.md.`;
 
-  // npm may pass a signal on that the terminal has delivered already.
-  let stopping;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= app.close().then(() => process.exit(0))));
-  }
+/** An action that loads only the code it needs, and reports any failure as one line. */
+const action =
+  (module, name, failure) =>
+  async (...args) => {
+    try {
+      await (await import(`./commands/${module}.js`))[name](...args);
+    } catch (error) {
+      console.error(`${failure(...args)}: ${causeOf(error)}`);
+      process.exit(1);
+    }
+  };
 
-  await prepare?.(app.services);
-  await app.services.jobs.start();
-  print(`Listening on ${await app.listen({ port: config.port, host: config.host })}`);
-}
-
-async function importPlaces(file, { encoding, ...flags }) {
-  const rows = readVenueFile(readFileSync(file), encoding);
-  const gazetteer = await openGazetteer({ onProgress: print });
-  const database = await openDatabase(readConfig(flags, process.env));
-  const { added, known, skipped } = await importVenues(
-    { ...database, gazetteer, clock: Date },
-    rows,
-    (done, total) => print(`Checked ${done} of ${total}`),
-  ).finally(database.close);
-
-  print(`Added ${added}, already there ${known}, skipped ${rows.length - added - known}.`);
-  for (const [fault, where] of skipped) {
-    const first = where.slice(0, 3).join(', ');
-    print(`  ${fault}: ${where.length} (${first}${where.length > 3 ? ', ...' : ''})`);
-  }
-  if (added + known === 0) throw new Error('It has no usable venue.');
-}
+const dataCommand = (usage, dataDir = 'data') =>
+  program.command(usage).option('--data <folder>', 'where the SQLite database lives', dataDir);
 
 const serverCommand = (name, dataDir) =>
-  program
-    .command(name)
+  dataCommand(name, dataDir)
     .option('--port <number>', 'port to listen on', '3000')
-    .option('--host <address>', 'address to listen on', '127.0.0.1')
-    .option('--data <folder>', 'where the SQLite database lives', dataDir);
+    .option('--host <address>', 'address to listen on', '127.0.0.1');
 
-program.name('local-chess').version(version);
+program
+  .name('local-chess')
+  .description('The Local Chess server.')
+  .version(version)
+  .configureOutput({ outputError: (message, write) => write(`${causeOf({ message })}\n`) })
+  .addHelpText('after', ENVIRONMENT);
 
-serverCommand('start', 'data')
+serverCommand('start')
   .description('serve the API, the socket and the browser app')
   .option('--stand-in', 'accept the code 000000 for any address; loopback only')
-  .action((flags) => serve(readConfig(flags, process.env)));
+  .addHelpText('after', ENVIRONMENT)
+  .action(action('serve', 'start', () => 'Cannot start'));
 
 serverCommand('demo', tmpdir())
   .description('serve a sample city that is made anew at each start and removed at the end')
-  .action((flags) => {
-    mkdirSync(flags.data, { recursive: true });
-    const data = mkdtempSync(path.join(flags.data, 'local-chess-demo-'));
-    process.on('exit', () => rmSync(data, { recursive: true, force: true }));
-    const { MAPBOX_TOKEN } = process.env;
-    const config = readConfig({ ...flags, data, standIn: true, isDemo: true }, { MAPBOX_TOKEN });
-    return serve(config, async (services) => {
-      await seedDemo(services);
-      print(
-        `Sample city: Berlin. Sign in as ${SAMPLE_EMAIL}, or any address, with ${STAND_IN_CODE}.`,
-      );
-    });
-  });
+  .action(action('serve', 'demo', () => 'Cannot start'));
 
-program
-  .command('import-places <file>')
+dataCommand('backup <file>')
+  .description('copy the database to a new file; the server may keep running')
+  .action(action('backup', 'backupTo', (file) => `Cannot back up to ${file}`));
+
+dataCommand('restore <file>')
+  .description('load a backup into an empty SQLite or PostgreSQL database')
+  .action(action('backup', 'restoreFrom', (file) => `Cannot restore ${file}`));
+
+dataCommand('import-places <file>')
   .description('add the venues of a GeoJSON, CSV or TSV file to venue search')
-  .option('--data <folder>', 'where the SQLite database lives', 'data')
   .option('--encoding <name>', 'for a file that is not Unicode, such as windows-1252')
   .option('--stand-in', 'for data that is served with --stand-in')
-  .action((file, flags) =>
-    importPlaces(file, flags).catch((error) =>
-      program.error(`Cannot import ${file}: ${error.message || error.code}`),
-    ),
-  );
+  .action(action('importPlaces', 'importPlaces', (file) => `Cannot import ${file}`));
 
-await program.parseAsync().catch((error) => {
-  console.error(`Cannot start: ${error.message || error.code}`);
-  process.exit(1);
-});
+await program.parseAsync();

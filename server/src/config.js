@@ -5,10 +5,22 @@ import { z } from 'zod';
 const address = (protocol, example) =>
   setting(z.url({ protocol, error: `must look like ${example}` }).optional());
 
+const PORT_RULE = 'must be a whole number from 0 to 65535';
+const filledIn = z.string().min(1, 'must not be empty');
+
+const proxy = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or CIDR ranges')
+  .refine((range) => !range.endsWith('/0'), 'must not trust every address');
+
 const settings = z.object({
-  port: z.coerce.number('must be a number').int().min(0).max(65535).default(3000),
-  host: z.string().default('127.0.0.1'),
-  data: z.string().default('data'),
+  port: z.coerce
+    .string()
+    .regex(/^\d+$/, PORT_RULE)
+    .transform(Number)
+    .refine((port) => port <= 65535, PORT_RULE)
+    .default(3000),
+  host: filledIn.default('127.0.0.1'),
+  data: filledIn.default('data'),
   standIn: z.boolean().default(false),
   isDemo: z.boolean().default(false),
   DATABASE_URL: setting(
@@ -18,7 +30,12 @@ const settings = z.object({
       .optional(),
   ),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
-  MAIL_FROM: setting(z.string().default('Local Chess <local-chess@localhost>')),
+  MAIL_FROM: setting(
+    z
+      .string()
+      .regex(/\S@\S/, 'must look like Local Chess <chess@example.org>')
+      .default('Local Chess <local-chess@localhost>'),
+  ),
   PUBLIC_URL: address(/^https?$/, 'https://chess.example.org'),
   MAPBOX_TOKEN: setting(
     z.string().startsWith('pk.', 'must be a public token, starting with pk.').optional(),
@@ -28,7 +45,7 @@ const settings = z.object({
   TERMS_URL: address(/^https?$/, 'https://chess.example.org/terms'),
   CONTACT_EMAIL: setting(email.optional()),
   MODERATOR_EMAILS: commaList(email),
-  TRUSTED_PROXIES: commaList(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+  TRUSTED_PROXIES: commaList(proxy),
 });
 
 const LOOPBACK = ['127.0.0.1', '::1', 'localhost'];
@@ -38,7 +55,8 @@ export function readConfig(flags, env) {
   const { data: given, error } = settings.safeParse({ ...env, ...flags });
   if (error) {
     const [{ path: names, message }] = error.issues;
-    throw new Error(`Bad setting ${names[0]}: ${message}`);
+    const name = names[0].replace(/^[a-z]+$/, '--$&');
+    throw new Error(`Bad setting ${name}: ${message}`);
   }
   if (given.standIn && !LOOPBACK.includes(given.host)) {
     throw new Error('--stand-in lets anyone sign in as anyone, so it listens on loopback only.');

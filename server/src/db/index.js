@@ -1,20 +1,37 @@
 import { randomBytes } from 'node:crypto';
-import fs from 'node:fs/promises';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { FileMigrationProvider, Migrator } from 'kysely';
+import { accessSync, constants, existsSync } from 'node:fs';
+import { sql } from 'kysely';
+import { causeOf } from '../causeOf.js';
 import { connectPostgres } from './postgres.js';
+import { migrate } from './schema.js';
 import { connectSqlite } from './sqlite.js';
 
-const migrationFolder = fileURLToPath(new URL('migrations', import.meta.url));
+/** Where the data is, in words fit for a terminal or a log: never the user or the password. */
+export function placeOfData({ databaseUrl, dataDir }) {
+  if (!databaseUrl) return `the data folder ${dataDir}`;
+  const url = URL.parse(databaseUrl);
+  // An unescaped password can be taken for the host and the path.
+  const isClear = url && !`${url.pathname}${url.search}${url.hash}`.includes('@');
+  return `the PostgreSQL database ${isClear ? `at ${url.host}${url.pathname} ` : ''}(DATABASE_URL)`;
+}
 
-async function migrate(db) {
-  const provider = new FileMigrationProvider({ fs, path, migrationFolder });
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error?.message?.startsWith('corrupted migrations')) {
-    throw new Error('This data was written by a newer release. Upgrade Local Chess to open it.');
+export const unusable = (config, error) =>
+  new Error(`Could not use ${placeOfData(config)}: ${causeOf(error)}`, { cause: error });
+
+/** A working connection: to PostgreSQL when `databaseUrl` is set, else to SQLite in `dataDir`. */
+export async function connect(config) {
+  const { databaseUrl, dataDir } = config;
+  let connection;
+  try {
+    // SQLite would say only that it is "unable to open database file".
+    if (!databaseUrl && existsSync(dataDir)) accessSync(dataDir, constants.W_OK);
+    connection = databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(dataDir);
+    await sql`select 1`.execute(connection.db);
+    return connection;
+  } catch (error) {
+    await connection?.close();
+    throw unusable(config, error);
   }
-  if (error) throw error;
 }
 
 /** Stores `value` unless the name has one already, and returns the one that stands. */
@@ -32,15 +49,13 @@ async function settle(db, name, value) {
   return row.value;
 }
 
-/** Opens and migrates PostgreSQL when `databaseUrl` is set, and SQLite in `dataDir` otherwise. */
-export async function openDatabase({ databaseUrl, dataDir, standIn }) {
-  const { commit, ...connection } = databaseUrl
-    ? connectPostgres(databaseUrl)
-    : connectSqlite(dataDir);
+/** Connects, migrates, and refuses data that this release or this mode must not open. */
+export async function openDatabase(config) {
+  const { commit, ...connection } = await connect(config);
   const announcements = new WeakMap();
   try {
     await migrate(connection.db);
-    const mode = standIn ? 'with --stand-in' : 'without --stand-in';
+    const mode = config.standIn ? 'with --stand-in' : 'without --stand-in';
     const madeIn = await settle(connection.db, 'mode', mode);
     if (madeIn !== mode) throw new Error(`This data was made ${madeIn} and opens only that way.`);
 
@@ -58,6 +73,7 @@ export async function openDatabase({ databaseUrl, dataDir, standIn }) {
     };
   } catch (error) {
     await connection.close();
-    throw error;
+    // A refusal of our own has no code, and says enough.
+    throw error.code ? unusable(config, error) : error;
   }
 }

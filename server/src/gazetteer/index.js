@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { causeOf } from '../causeOf.js';
 import { defaultCacheDir, ensureGazetteerFile } from './cache.js';
 import { createCitySearch } from './citySearch.js';
 import { landAround } from './coast.js';
@@ -9,7 +10,10 @@ const BASEMAP = { radiusKm: 120, centreKm: 30, townsEach: 200 };
 
 /** The world's cities, time zones and coasts: read-only, and shared by every data folder. */
 export async function openGazetteer({ onProgress, cacheDir = defaultCacheDir() } = {}) {
-  const file = await ensureGazetteerFile({ cacheDir, onProgress });
+  const file = await ensureGazetteerFile({ cacheDir, onProgress }).catch((error) => {
+    const advice = 'Set XDG_CACHE_HOME to a writable folder.';
+    throw new Error(`Could not index the cities in ${cacheDir}: ${causeOf(error)}. ${advice}`);
+  });
   const db = new Database(file, { readonly: true, fileMustExist: true });
 
   const cityOfTown = db.prepare(`

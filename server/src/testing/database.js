@@ -3,10 +3,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
+import { readConfig } from '../config.js';
 
 /** An empty database: on the PostgreSQL server at TEST_DATABASE_URL when set, else SQLite. */
-export async function scratchDatabase() {
-  const serverUrl = process.env.TEST_DATABASE_URL;
+export async function scratchDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
   if (!serverUrl) {
     const data = await mkdtemp(path.join(tmpdir(), 'local-chess-'));
     return { settings: { data }, remove: () => rm(data, { recursive: true }) };
@@ -23,4 +23,18 @@ export async function scratchDatabase() {
       await admin.end();
     },
   };
+}
+
+/** A folder that goes when the test ends. */
+export async function scratchFolder(t) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'local-chess-'));
+  t.after(() => rm(folder, { recursive: true }));
+  return folder;
+}
+
+/** The settings of an empty database that goes when the test ends. A null address means SQLite. */
+export async function scratchConfig(t, serverUrl) {
+  const { settings, remove } = await scratchDatabase(serverUrl);
+  t.after(remove);
+  return { ...readConfig(settings, {}), settings };
 }
