@@ -20,7 +20,7 @@ const env = Object.fromEntries(
   ]),
 );
 
-// `npm pack` prints the tarball's name, and nothing else belongs on its standard output.
+// Scripts read the output of `npm pack --json` or `--silent`, so the build keeps out of it.
 const stdio = ['ignore', process.stderr.fd, process.stderr.fd];
 
 if (!isOwnInstall) main(() => runNode([join(ROOT, 'scripts/build-web.js')], { env, stdio }));
