@@ -14,15 +14,18 @@ import placeRoutes from './features/places/routes.js';
 import profileRoutes from './features/profiles/routes.js';
 import ratingRoutes from './features/ratings/routes.js';
 import { sendFailure } from './http/failures.js';
-import { guard, limitRate } from './http/guards.js';
+import { SERVER_OPTIONS, endConnectionsAtStop } from './http/connections.js';
+import { guard } from './http/guards.js';
+import { watchLoad } from './http/load.js';
+import { limitRates } from './http/rates.js';
 import { applySchemas } from './http/schemas.js';
 import { acceptSockets, socketRoute } from './http/socketRoute.js';
 import statusRoutes from './http/statusRoutes.js';
 import { serveWebApp } from './http/webApp.js';
+import { logger } from './logger.js';
 import { createServices } from './services.js';
 import { version } from './version.js';
 
-const MAX_BODY_BYTES = 64 * 1024;
 const COMPRESS_FROM_BYTES = 64 * 1024;
 
 const PLAYER_ROUTES = [
@@ -40,15 +43,8 @@ const PLAYER_ROUTES = [
   moderationRoutes,
 ];
 
-// Requests are not logged, and of a fault only its stack: addresses hold positions, and a
-// database error's detail holds the row.
-const logger = {
-  level: 'warn',
-  serializers: { err: ({ code, stack }) => ({ code, stack }), req: () => undefined },
-};
-
 async function signedInRoutes(app, services) {
-  await limitRate(app, services, 'general');
+  const { load } = app;
   socketRoute(app, {
     ...services,
     frameHandlers: { ...eventFrames(services), ...chatFrames(services) },
@@ -56,10 +52,14 @@ async function signedInRoutes(app, services) {
 
   await app.register(async (scope) => {
     scope.addHook('onRoute', ({ schema }) => (schema.security = [{ bearer: [] }]));
-    scope.addHook('onRequest', async (request, reply) => {
-      reply.header('cache-control', 'no-store');
+    scope.addHook('onRequest', async (request) => {
       const token = request.headers.authorization?.replace(/^Bearer +/i, '');
-      request.user = await services.auth.authenticate(token);
+      load.begin();
+      try {
+        request.user = await services.auth.authenticate(token);
+      } finally {
+        load.end();
+      }
     });
     for (const addRoutes of PLAYER_ROUTES) addRoutes(scope, services);
   });
@@ -68,10 +68,9 @@ async function signedInRoutes(app, services) {
 /** Builds the server from `{config, clock, mailer, gazetteer, print}`. It does not listen. */
 export async function buildApp(outside) {
   const app = Fastify({
+    ...SERVER_OPTIONS,
     logger,
-    bodyLimit: MAX_BODY_BYTES,
     trustProxy: outside.config.trustedProxies ?? false,
-    frameworkErrors: sendFailure,
   });
   const services = await createServices({ ...outside, log: app.log });
   app.decorate('services', services).decorateRequest('user', null).setErrorHandler(sendFailure);
@@ -81,8 +80,12 @@ export async function buildApp(outside) {
   });
 
   await applySchemas(app, version);
-  await guard(app, services);
+  endConnectionsAtStop(app);
+  await watchLoad(app);
+  // Before any hook that may refuse, or a refused upgrade would leave its connection open.
   await acceptSockets(app);
+  guard(app, services);
+  await limitRates(app, services);
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['gzip'],
@@ -92,10 +95,9 @@ export async function buildApp(outside) {
   statusRoutes(app, services);
   await app.register(async (scope) => {
     await scope.register(cookie);
-    await limitRate(scope, services, 'signIn');
     signInRoutes(scope, services);
   });
   await app.register((scope) => signedInRoutes(scope, services));
-  await app.register(serveWebApp);
+  await app.register((scope) => serveWebApp(scope, services));
   return app;
 }

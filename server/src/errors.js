@@ -16,6 +16,11 @@ export const suspended = (message = 'Your account is suspended.') =>
 export const notFound = (thing) => new Refusal(404, 'not_found', `This ${thing} is not available.`);
 export const conflict = (message, code = 'conflict') => new Refusal(409, code, message);
 export const rateLimited = (message) => new Refusal(429, 'rate_limited', message);
+export const tooLarge = (message, status = 413) => new Refusal(status, 'too_large', message);
+
+/** For a request that was not begun, and so is safe to send again after that many seconds. */
+export const unavailable = (message, retryAfter) =>
+  Object.assign(new Refusal(503, 'unavailable', message), { retryAfter });
 
 /** The `invalid` refusal for zod's issues, keeping the first message for each field. */
 export function invalidIssues(issues) {

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 const sortText = z.string().refine((text) => text.isWellFormed() && !text.includes('\0'));
 export const TIME_CURSOR = z.tuple([z.int(), sortText]);
+/** For an `integer` column, which PostgreSQL will not compare with a larger number. */
+export const SEQ_CURSOR = z.tuple([z.int32(), sortText]);
 export const NAME_CURSOR = z.tuple([sortText, sortText]);
 
 /** The sort key of the last row of the page before, or null on the first page. */

@@ -4,6 +4,7 @@ import { recheckConnectivity } from './connectivity';
 import { serverUrl } from './serverAddress';
 
 const TIMEOUT_MS = 15_000;
+const BUSY_RETRIES = 2;
 
 /** The one shape in which every call fails. It holds no request, so no token can leak from it. */
 export class ApiError extends Error {
@@ -23,10 +24,28 @@ export function toApiError(error) {
   return new ApiError({ code: 'failed', message: connectionWords.failed, ...data?.error, status });
 }
 
+const plainClient = create();
+
+/**
+ * A 503 with `Retry-After` means that the server did not begin the request, so even a save is safe
+ * to send again. The random half keeps a crowd from coming back together.
+ */
+async function retryWhenBusy(error, retries = 0, waitedMs = 0) {
+  const { response, config } = error;
+  const waitMs = response?.headers?.['retry-after'] * 1000 * (1 + Math.random());
+  const hasTime = retries < BUSY_RETRIES && waitedMs + waitMs <= config?.timeout;
+  if (response?.status !== 503 || !hasTime) throw error;
+  await new Promise((resolve) => setTimeout(resolve, waitMs));
+  return plainClient
+    .request(config)
+    .catch((next) => retryWhenBusy(next, retries + 1, waitedMs + waitMs));
+}
+
 /** An axios client aimed at our server. */
 export function createClient() {
   const client = create({ timeout: TIMEOUT_MS });
   client.interceptors.request.use((request) => ({ ...request, baseURL: serverUrl() }));
+  client.interceptors.response.use(null, retryWhenBusy);
   return client;
 }
 

@@ -7,10 +7,24 @@ export const MAX_NESTING = 16;
 
 export const REQUEST_LIMITS = {
   bodyBytes: 64 * KIB,
-  queryLength: 4 * KIB,
+  queryLength: 8 * KIB,
   headerBytes: 16 * KIB,
   headersMs: 10_000,
   wholeMs: 20_000,
+  stalledMs: 60_000,
+  stopMs: 10_000,
+};
+
+/** What one process takes on before it answers 503. */
+export const LOAD_LIMITS = {
+  atWork: 2000,
+  atWorkWhenStrained: 250,
+  lagMs: 500,
+  lagSeconds: 3,
+  heapShare: 0.8,
+  largeBodies: 500,
+  largeBodyBytes: 4 * KIB,
+  retryAfterSeconds: 2,
 };
 
 /** Requests from one IP address. A club night shares one address, so they are roomy. */

@@ -3,6 +3,7 @@ import compileSerializer from 'fast-json-stringify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { invalid, invalidIssues } from '../errors.js';
+import { MAX_NESTING, isTooDeep } from './limits.js';
 
 const serializers = new WeakMap();
 
@@ -44,10 +45,15 @@ export async function applySchemas(app, version) {
   // Clients often give a request a content type although it has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'string' }, (request, text, done) => {
-    if (!text) return done(null);
-    if (request.headers['content-type']?.includes('json')) return parseJson(request, text, done);
-    done(invalid({ body: 'Send JSON, with Content-Type: application/json.' }));
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, bytes, done) => {
+    if (!bytes.length) return done(null);
+    if (!request.headers['content-type']?.includes('json')) {
+      return done(invalid({ body: 'Send JSON, with Content-Type: application/json.' }));
+    }
+    parseJson(request, bytes.toString(), (error, body) => {
+      if (!isTooDeep(body)) return done(error, body);
+      done(invalid({ body: `Nest JSON at most ${MAX_NESTING} levels deep.` }));
+    });
   });
 
   await app.register(swagger, {

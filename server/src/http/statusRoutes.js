@@ -12,10 +12,15 @@ const publicSettings = z.object({
 });
 
 export default function statusRoutes(app, { config, mailer }) {
-  route(
-    app,
-    'GET /health',
-    { summary: 'Whether the server is ready', gives: z.object({ ok: z.boolean() }) },
+  // Never shed: the app would read that as being offline, and a balancer as a dead process.
+  app.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Whether the server is ready',
+        response: { 200: z.object({ ok: z.boolean() }) },
+      },
+    },
     () => ({ ok: true }),
   );
   route(

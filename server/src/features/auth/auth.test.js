@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS, SOCKET_CLOSE } from '@local-chess/domain';
-import { RATES } from '../../http/guards.js';
+import { RATES } from '../../http/limits.js';
 import { startSmtp } from '../../testing/smtp.js';
 import { startWorld } from '../../testing/world.js';
 

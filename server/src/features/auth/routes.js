@@ -6,7 +6,7 @@ import {
   pushToken,
 } from '@local-chess/domain';
 import { z } from 'zod';
-import { action } from '../../http/routes.js';
+import { action, route } from '../../http/routes.js';
 import { me } from '../../shapes.js';
 import { SESSION_LIFE_MS } from './sessions.js';
 
@@ -33,17 +33,13 @@ export function signInRoutes(app, { auth, players, config }) {
   };
 
   function issue(url, summary, body, signIn) {
-    app.post(
-      url,
-      { schema: { summary, body, response: { 200: signedIn } } },
-      async (request, reply) => {
-        const { accessToken, refreshToken, user } = await signIn(request);
-        const answer = { accessToken, user: players.asMe(user) };
-        if (!usesCookie(request)) return { ...answer, refreshToken };
-        reply.setCookie(COOKIE, refreshToken, cookieOptions);
-        return answer;
-      },
-    );
+    route(app, `POST ${url}`, { summary, body, gives: signedIn }, async (request, reply) => {
+      const { accessToken, refreshToken, user } = await signIn(request);
+      const answer = { accessToken, user: players.asMe(user) };
+      if (!usesCookie(request)) return { ...answer, refreshToken };
+      reply.setCookie(COOKIE, refreshToken, cookieOptions);
+      return answer;
+    });
   }
 
   action(
