@@ -5,6 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { readConfig } from '../config.js';
+import { plainIndexes } from '../db/bulkLoad.js';
 import { connect } from '../db/index.js';
 import { LEDGER, MIGRATIONS } from '../db/schema.js';
 import { runCommand } from '../testing/command.js';
@@ -51,6 +52,19 @@ test('a round trip keeps every row of every table, from SQLite to the other data
   await backUp(there, second);
   await restore(back, second);
   assert.deepEqual(await readRecords(back), original);
+});
+
+test('a restored database has the indexes of a new one', async (t) => {
+  const { config, file } = await sampleBackup(t);
+  const target = await scratchConfig(t);
+  await restore(target, file);
+  async function indexesOf(which) {
+    const { db, close } = await connect(which);
+    return plainIndexes(db, which).finally(close);
+  }
+  const indexes = await indexesOf(target);
+  assert.ok(indexes.some(({ name }) => name === 'rsvps_by_user'));
+  assert.deepEqual(indexes, await indexesOf(config));
 });
 
 test('the commands copy a running server, and its players stay signed in on the copy', async (t) => {

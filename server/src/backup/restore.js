@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { bulkLoad } from '../db/bulkLoad.js';
 import { connect, placeOfData } from '../db/index.js';
 import { createAt, migrate, refuseNewer, tablesAt } from '../db/schema.js';
 import { readBackupFile } from './file.js';
@@ -22,16 +22,17 @@ async function refuseUnlessEmpty(db, config) {
   );
 }
 
-async function load(tx, file, tables) {
+async function load(tx, config, file, tables) {
   // A migration may write rows of its own, and the backup has those too.
   for (const { name } of tables.toReversed()) await tx.deleteFrom(name).execute();
   let count = 0;
-  for await (const { table, columns, rows } of readBackupFile(file)) {
-    if (!table) continue;
-    const records = rows.map((row) => Object.fromEntries(columns.map((name, i) => [name, row[i]])));
-    await tx.insertInto(table).values(records).execute();
-    count += rows.length;
-  }
+  await bulkLoad(tx, config, async (insert) => {
+    for await (const { table, columns, rows } of readBackupFile(file)) {
+      if (!table) continue;
+      await insert(table, columns, rows);
+      count += rows.length;
+    }
+  });
   return count;
 }
 
@@ -42,10 +43,8 @@ export async function restore(config, file) {
   const { db, close } = await connect(config);
   try {
     await refuseUnlessEmpty(db, config);
-    const count = await createAt(db, schema, (tx) => load(tx, file, tables));
+    const count = await createAt(db, schema, (tx) => load(tx, config, file, tables));
     await migrate(db);
-    // Until it has statistics, PostgreSQL plans as if the tables were small.
-    if (config.databaseUrl) await sql`analyze`.execute(db);
     return { count, takenAt };
   } finally {
     await close();
