@@ -1,3 +1,8 @@
+import { DAY_MS } from './limits.js';
+
+/** How long a notice stays in the Activity list. */
+export const NOTICE_LIFE_MS = 90 * DAY_MS;
+
 export const DEFAULT_NOTIFICATION_PREFS = {
   nearbyMeetup: true,
   friendRsvp: true,

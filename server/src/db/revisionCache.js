@@ -4,11 +4,14 @@ import { chunks } from './batched.js';
 /**
  * Keeps what `load(executor, ids) -> Map` builds for as long as the row's revision stands. The
  * caller reads revisions from the database each time, so no process can serve a stale value.
+ * `at(executor, [{id, revision}])` gives values by id; `keep` adds one that a commit has just made.
  */
 export function revisionCache({ load, maxSize, sizeOf }) {
   const kept = new LRUCache({ maxSize, sizeCalculation: ({ value }) => 1 + sizeOf(value) });
 
-  return async (executor, rows) => {
+  const keep = (id, revision, value) => kept.set(id, { revision, value });
+
+  async function at(executor, rows) {
     const found = new Map();
     const stale = [];
     for (const row of rows) {
@@ -22,10 +25,12 @@ export function revisionCache({ load, maxSize, sizeOf }) {
         some.map(({ id }) => id),
       );
       for (const { id, revision } of some.filter((row) => loaded.has(row.id))) {
-        kept.set(id, { revision, value: loaded.get(id) });
+        keep(id, revision, loaded.get(id));
         found.set(id, loaded.get(id));
       }
     }
     return found;
-  };
+  }
+
+  return { at, keep };
 }

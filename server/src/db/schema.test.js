@@ -36,6 +36,8 @@ async function playOutAnEvening({ player, services }) {
   const club = { name: 'Rook and Pawn', place: BERLIN_CAFE, hours: [], sessionRules: [] };
   const { id: clubId } = (await ann.post('/clubs', club)).body;
   const [thread] = (await ann.get('/conversations')).body.conversations;
+  // An unread thread's notice is in columns that the earlier versions lack.
+  await services.chat.markRead(ann.id, thread.id);
   const urls = {
     users: ['/me', '/me/notification-prefs'],
     events: [`/events/${event.id}`, '/events?lat=52.52&lng=13.4', '/me/events?list=going'],

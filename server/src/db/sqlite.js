@@ -3,11 +3,34 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { RowSet, Slot, listAfterIn } from './statements.js';
 
-/** SQLite runs one transaction at a time, so the row locks that PostgreSQL needs are left out. */
-class LocklessCompiler extends SqliteQueryCompiler {
+class Compiler extends SqliteQueryCompiler {
+  /** SQLite runs one transaction at a time, so the row locks that PostgreSQL needs are left out. */
   visitSelectModifier(node) {
     if (node.modifier !== 'ForNoKeyUpdate') super.visitSelectModifier(node);
+  }
+
+  visitBinaryOperation(node) {
+    const list = listAfterIn(node);
+    if (!(list instanceof Slot)) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(' in (select value from json_each(');
+    this.appendValue(list.map(JSON.stringify));
+    this.append('))');
+  }
+
+  visitValue(node) {
+    if (!(node.value instanceof RowSet)) return super.visitValue(node);
+    const columns = Object.keys(node.value.types);
+    this.append(`select ${columns.map((_, index) => `value ->> ${index}`)} from json_each(`);
+    this.appendValue(
+      node.value.slot.map((rows) =>
+        JSON.stringify(rows.map((row) => columns.map((name) => row[name]))),
+      ),
+    );
+    // Without a `where`, an `on conflict` that follows is read as part of a join.
+    this.append(') where true');
   }
 }
 
@@ -24,7 +47,7 @@ class Dialect extends SqliteDialect {
   }
 
   createQueryCompiler() {
-    return new LocklessCompiler();
+    return new Compiler();
   }
 }
 

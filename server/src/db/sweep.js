@@ -1,7 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { DAY_MS } from '@local-chess/domain';
+import { NOTICE_LIFE_MS } from '@local-chess/domain';
 
-export const NOTICE_LIFE_MS = 90 * DAY_MS;
 export const SLICE_ROWS = 500;
 
 const hasExpired = (eb, now) => eb('expiresAt', '<', now);

@@ -32,8 +32,8 @@ export function socketRoute(app, parts) {
     silent.delete(client);
   }
 
-  app.get('/ws', { websocket: true }, (socket) => {
-    const client = new Client(socket, parts, () => {
+  app.get('/ws', { websocket: true }, (socket, request) => {
+    const client = new Client(socket, request.raw.socket, parts, () => {
       stopWaitingFor(client);
       clients.delete(client);
       if (!clients.size) onAllEnded?.();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HEARTBEAT_MS, SOCKET_CLOSE, clientFrame, id } from '@local-chess/domain';
+import { corkForThisTurn } from '../cork.js';
 import { Refusal } from '../errors.js';
 import { SOCKET_LIMITS, isTooDeep } from '../http/limits.js';
 import { topics } from './bus.js';
@@ -20,6 +21,7 @@ function readFrame(bytes) {
 export class Client {
   id = randomUUID();
   #socket;
+  #wire;
   #parts;
   #subscriptions = new Map();
   /** Frames as bytes, and the client's own steps as functions. */
@@ -27,16 +29,19 @@ export class Client {
   #isWorking = false;
   #windowEndsAt = 0;
   #framesInWindow = 0;
-  #token = null;
   #userId = null;
   #expiresAt = Infinity;
   #isAlive = true;
   #isRefused = false;
   #lease = null;
 
-  /** `onEnded` runs once the socket has closed and its last frame is dealt with. */
-  constructor(socket, parts, onEnded) {
+  /**
+   * `wire` is the TCP socket beneath. `onEnded` runs once the socket has closed and its last frame
+   * is dealt with.
+   */
+  constructor(socket, wire, parts, onEnded) {
     this.#socket = socket;
+    this.#wire = wire;
     this.#parts = parts;
     const heartbeat = setInterval(() => this.#beat(), HEARTBEAT_MS);
 
@@ -51,8 +56,17 @@ export class Client {
   }
 
   send(frame) {
-    if (this.#socket.bufferedAmount > SOCKET_LIMITS.unsentBytes) this.close(SOCKET_CLOSE.tooSlow);
-    else this.#socket.send(JSON.stringify(frame));
+    this.sendText(JSON.stringify(frame));
+  }
+
+  /** The frames of one turn of the event loop go out in one write. */
+  sendText(text) {
+    if (!this.#wire.writableCorked) {
+      if (this.#socket.bufferedAmount > SOCKET_LIMITS.unsentBytes)
+        return this.close(SOCKET_CLOSE.tooSlow);
+      corkForThisTurn(this.#wire);
+    }
+    this.#socket.send(text);
   }
 
   /** Frames that still wait are dropped: a client sends again whatever was not confirmed. */
@@ -117,27 +131,31 @@ export class Client {
     const raw = readFrame(bytes);
     const { data: frame } = clientFrame.safeParse(raw);
     if (frame?.type === 'auth') return this.#signIn(frame.token);
-    if (!this.#token) return this.close(SOCKET_CLOSE.unauthorized);
+    // Signing out closes the socket through the bus, so only the token's age is checked here.
+    if (!this.#userId || this.#hasExpired()) return this.close(SOCKET_CLOSE.unauthorized);
     if (frame?.type === 'ping') return this.send({ type: 'pong' });
-    const { auth, frameHandlers } = this.#parts;
-    const handle = frameHandlers[frame?.type];
-    if (handle) return auth.authenticate(this.#token).then((user) => handle(user, frame, this));
+    const handle = this.#parts.frameHandlers[frame?.type];
+    if (handle) return handle(this.#userId, frame, this);
     this.send({ type: 'error', error: 'invalid', id: id.safeParse(raw?.id).data });
   }
 
   async #signIn(token) {
     const { auth, bus } = this.#parts;
-    const user = await auth.authenticate(token);
     if (!bus.isListening()) return this.close(SOCKET_CLOSE.restarting);
+    // Before the session is read, so that its end cannot fall between the two.
+    this.follow('session', topics.session(auth.sessionIdOf(token)));
+    const user = await auth.authenticate(token);
     if (user.id !== this.#userId && bus.count(topics.user(user.id)) >= SOCKET_LIMITS.aPlayer) {
       return this.turnAway('sockets');
     }
-    this.#token = token;
     this.#userId = user.id;
     this.#expiresAt = user.tokenExpiresAt;
     this.follow('user', topics.user(user.id));
-    this.follow('session', topics.session(user.sessionId));
     this.send({ type: 'ready' });
+  }
+
+  #hasExpired() {
+    return this.#parts.clock.now() >= this.#expiresAt;
   }
 
   #fail(error) {
@@ -149,7 +167,7 @@ export class Client {
 
   #beat() {
     if (!this.#isAlive) return this.#socket.terminate();
-    if (this.#parts.clock.now() >= this.#expiresAt) return this.close(SOCKET_CLOSE.unauthorized);
+    if (this.#hasExpired()) return this.close(SOCKET_CLOSE.unauthorized);
     this.#isAlive = false;
     this.#socket.ping();
     if (this.#lease) this.#enqueue(() => this.#lease?.renew());

@@ -12,6 +12,17 @@ export const isNotBlocked = (
   select "blockedId" from blocks where "blockerId" = ${viewerId}
   union all select "blockerId" from blocks where "blockedId" = ${viewerId}))`;
 
+/** A player's friends, as rows of `friendId` and `since`. */
+export function friendsOf(db, userId) {
+  const side = (mine, theirs) =>
+    db
+      .selectFrom('friendships')
+      .select([`${theirs} as friendId`, 'changedAt as since'])
+      .where(mine, '=', userId)
+      .where('state', '=', 'accepted');
+  return side('requesterId', 'addresseeId').unionAll(side('addresseeId', 'requesterId'));
+}
+
 async function loadCircles(executor, ids) {
   const ties = (table, mine, theirs, tie) =>
     executor
@@ -48,7 +59,10 @@ class Viewer {
     this.circle = circle;
   }
 
-  relationship = (userId) => (userId === this.id ? 'self' : (this.circle.get(userId) ?? 'none'));
+  relationship(userId) {
+    return userId === this.id ? 'self' : (this.circle.get(userId) ?? 'none');
+  }
+
   isFriend = (userId) => this.circle.get(userId) === 'friends';
   seesPlayer = (userId) => this.circle.get(userId) !== 'blocked';
   organises = (clubId) => this.circle.get(clubId) === 'organiser';
@@ -59,8 +73,9 @@ class Viewer {
     this.seesPlayer(event.hostId) &&
     this.seesClub(event.clubId, !event.isUnlisted);
 
-  idsOf = (relationship) =>
-    [...this.circle].filter(([, tie]) => tie === relationship).map(([id]) => id);
+  idsOf(relationship) {
+    return [...this.circle.keys()].filter((id) => this.circle.get(id) === relationship);
+  }
 
   seesRsvp(attendee, event) {
     if (!this.seesPlayer(attendee.id)) return false;
@@ -96,7 +111,7 @@ class Viewer {
 export function createVisibility({ config }) {
   const isModerator = ({ email, status }) =>
     status === 'active' && config.moderatorEmails.includes(email);
-  const circlesOf = revisionCache({
+  const circles = revisionCache({
     load: loadCircles,
     maxSize: 500_000,
     sizeOf: (ties) => ties.size,
@@ -106,9 +121,9 @@ export function createVisibility({ config }) {
     /** A viewer for each user row, by id. Call it before the transaction changes any tie. */
     async viewers(executor, users) {
       const revisions = users.map(({ id, circleRevision }) => ({ id, revision: circleRevision }));
-      const circles = await circlesOf(executor, revisions);
+      const ties = await circles.at(executor, revisions);
       return new Map(
-        users.map((user) => [user.id, new Viewer(user, circles.get(user.id), isModerator(user))]),
+        users.map((user) => [user.id, new Viewer(user, ties.get(user.id), isModerator(user))]),
       );
     },
     /** Must follow every change to a friendship, a block or an organiser, in the same transaction. */

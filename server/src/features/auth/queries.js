@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { prepared } from '../../db/statements.js';
 
 export const userByEmail = (db, email) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
@@ -49,11 +50,11 @@ export const deleteOtherSessions = (tx, userId, keptId) =>
     .returning('id')
     .execute();
 
-export const usersOfSessions = (db, ids) =>
+export const usersOfSessions = prepared((db, ids) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select(['sessions.id as sessionId', 'generation', 'confirmedAt', 'codeVerifiedAt'])
-    .where('sessions.id', 'in', ids)
-    .execute();
+    .where('sessions.id', 'in', ids),
+);

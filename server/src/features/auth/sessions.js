@@ -65,6 +65,8 @@ export function createSessions({ db, transact, bus, clock, tokens }) {
       return { ...user, tokenExpiresAt: claim.expiresAt };
     },
 
+    sessionIdOf: (accessToken) => tokens.readAccess(accessToken)?.id,
+
     async refresh(refreshToken) {
       const claim = tokens.readRefresh(refreshToken);
       const session = claim && (await transact((tx) => rotate(tx, claim)));

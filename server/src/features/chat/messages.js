@@ -16,6 +16,3 @@ export const refusalTo = (sender, recipient) =>
     areFriends: sender.isFriend(recipient?.id),
     isBlocked: !sender.seesPlayer(recipient?.id),
   });
-
-/** A thread has one notice in the Activity list at a time. */
-export const noticeKey = (conversationId) => `message ${conversationId}`;

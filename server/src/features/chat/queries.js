@@ -1,30 +1,46 @@
 import { sql } from 'kysely';
+import { fromExcluded, insertRows, prepared, rowsOf } from '../../db/statements.js';
 import { pageOf } from '../../paging.js';
 import { containsText } from '../../db/textSearch.js';
 import { isNotBlocked } from '../../visibility/index.js';
 
-const COUNTERS = ['unread', 'hasWritten', 'lastSeq', 'lastMessageAt'];
+const COUNTERS = {
+  unread: 'integer',
+  hasWritten: 'integer',
+  lastSeq: 'integer',
+  lastMessageAt: 'bigint',
+  noticeId: 'text',
+  noticeAt: 'bigint',
+};
+const PAIR = { userId: 'text', otherId: 'text' };
 
-export const threadsAmong = (tx, userIds) =>
+export const threadsOfPairs = prepared((tx, pairs) =>
   tx
     .selectFrom('threads')
     .selectAll()
-    .where('userId', 'in', userIds)
-    .where('otherId', 'in', userIds)
-    .execute();
+    .where(sql`("userId", "otherId") in (${rowsOf(pairs, PAIR)})`),
+);
 
-export const saveThreads = (tx, rows) =>
-  tx
-    .insertInto('threads')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'otherId'])
-        .doUpdateSet((eb) =>
-          Object.fromEntries(COUNTERS.map((name) => [name, eb.ref(`excluded.${name}`)])),
-        ),
-    )
-    .execute();
+export const saveThreads = prepared((tx, rows) =>
+  insertRows(tx, 'threads', rows, {
+    ...PAIR,
+    conversationId: 'text',
+    isMuted: 'integer',
+    ...COUNTERS,
+  }).onConflict((conflict) =>
+    conflict.columns(Object.keys(PAIR)).doUpdateSet(fromExcluded(Object.keys(COUNTERS))),
+  ),
+);
+
+/** For the Activity list: one notice for each thread whose last pushed message is unread. */
+export const messageFeed = (db, viewer, { since }) => [
+  db
+    .selectFrom('threads')
+    .select(['noticeId as id', sql.lit('newMessage').as('type'), 'otherId as actorId'])
+    .select([sql`null`.as('eventId'), 'noticeAt as createdAt'])
+    .where('userId', '=', viewer.id)
+    .where('noticeAt', '>=', since),
+];
 
 export const threadOf = (db, userId, conversationId) =>
   db
@@ -62,14 +78,29 @@ const threadsWithLast = (db, userId) =>
     ])
     .where('userId', '=', userId);
 
-export const threadPage = (db, userId, { text, ...paging }) =>
-  pageOf(
-    threadsWithLast(db, userId).$if(Boolean(text), (query) =>
-      query.where(containsText('searchName', text)),
-    ),
-    ['lastMessageAt', 'threads.conversationId'],
+/** The page is chosen from the threads alone, and only its rows are joined. */
+export async function threadPage(db, userId, { text, ...paging }) {
+  const keys = await pageOf(
+    db
+      .selectFrom('threads')
+      .select('otherId')
+      .where('userId', '=', userId)
+      .$if(Boolean(text), (query) =>
+        query.innerJoin('users', 'users.id', 'otherId').where(containsText('searchName', text)),
+      ),
+    ['lastMessageAt', 'conversationId'],
     { ...paging, direction: 'desc' },
   );
+  return threadsWithLast(db, userId)
+    .where(
+      'otherId',
+      'in',
+      keys.map(({ otherId }) => otherId),
+    )
+    .orderBy('lastMessageAt', 'desc')
+    .orderBy('threads.conversationId', 'desc')
+    .execute();
+}
 
 export const threadWith = (db, userId, otherId) =>
   threadsWithLast(db, userId).where('otherId', '=', otherId).executeTakeFirst();
@@ -83,10 +114,21 @@ export const countUnread = (db, userId) =>
     .where(isNotBlocked(userId, 'otherId'))
     .executeTakeFirst();
 
-export const messagesById = (db, ids) =>
-  db.selectFrom('messages').selectAll().where('id', 'in', ids).execute();
+export const messagesById = prepared((db, ids) =>
+  db.selectFrom('messages').selectAll().where('id', 'in', ids),
+);
 
-export const insertMessages = (tx, rows) => tx.insertInto('messages').values(rows).execute();
+export const insertMessages = prepared((tx, rows) =>
+  insertRows(tx, 'messages', rows, {
+    id: 'text',
+    conversationId: 'text',
+    seq: 'integer',
+    senderId: 'text',
+    recipientId: 'text',
+    text: 'text',
+    sentAt: 'bigint',
+  }),
+);
 
 export const messagePage = (db, conversationId, paging) =>
   pageOf(
@@ -98,7 +140,7 @@ export const messagePage = (db, conversationId, paging) =>
     },
   );
 
-export const sentSince = (tx, senderIds, since) =>
+export const sentSince = prepared((tx, senderIds, since) =>
   tx
     .selectFrom('messages')
     .select(({ fn }) => [
@@ -108,8 +150,8 @@ export const sentSince = (tx, senderIds, since) =>
     ])
     .where('senderId', 'in', senderIds)
     .where('sentAt', '>', since)
-    .groupBy('senderId')
-    .execute();
+    .groupBy('senderId'),
+);
 
 /** The unread messages are the latest ones received, so older rows are never scanned. */
 export function markRead(tx, { conversationId, userId, unread }, readAt) {
@@ -132,10 +174,10 @@ export const saveView = (db, view) =>
 export const deleteView = (db, socketId) =>
   db.deleteFrom('threadViews').where('socketId', '=', socketId).execute();
 
-export const viewsOf = (tx, userIds, now) =>
+export const viewsOf = prepared((tx, userIds, now) =>
   tx
     .selectFrom('threadViews')
     .select(['userId', 'conversationId'])
     .where('userId', 'in', userIds)
-    .where('expiresAt', '>', now)
-    .execute();
+    .where('expiresAt', '>', now),
+);

@@ -73,16 +73,16 @@ export default function chatRoutes(app, { chat }) {
 }
 
 export const chatFrames = ({ chat }) => ({
-  async 'message:send'(user, frame, client) {
-    const answer = await chat.send({ ...frame, senderId: user.id });
+  async 'message:send'(userId, frame, client) {
+    const answer = await chat.send({ ...frame, senderId: userId });
     if (answer) client.send(answer);
   },
-  'message:read': (user, { conversationId }) => chat.markRead(user, conversationId),
-  'thread:typing': (user, { conversationId }) => chat.typing(user, conversationId),
-  'thread:viewing': (user, { conversationId }, client) =>
+  'message:read': (userId, { conversationId }) => chat.markRead(userId, conversationId),
+  'thread:typing': (userId, { conversationId }) => chat.typing(userId, conversationId),
+  'thread:viewing': (userId, { conversationId }, client) =>
     client.hold(
       conversationId && {
-        renew: () => chat.view(client.id, user.id, conversationId),
+        renew: () => chat.view(client.id, userId, conversationId),
         release: () => chat.endView(client.id),
       },
     ),

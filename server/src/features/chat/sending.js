@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { QUOTAS } from '@local-chess/domain';
+import { QUOTAS, isPushed } from '@local-chess/domain';
 import { batched, byId, distinct } from '../../db/batched.js';
 import { topics } from '../../realtime/bus.js';
-import { asMessage, noticeKey, refusalTo } from './messages.js';
+import { asMessage, refusalTo } from './messages.js';
 import * as queries from './queries.js';
 
 const pairKey = (userId, otherId) => `${userId} ${otherId}`;
@@ -11,45 +11,43 @@ const delivery = (row) => ({ type: 'message:new', message: asMessage(row) });
 
 /** Returns `send({senderId, id, to, text})`, which gives a frame for that socket alone, or null. */
 export function createSending({ transact, bus, clock, quotas, players, notifications }) {
-  async function pushUnseen(tx, rows, viewers, threads) {
-    const views = await queries.viewsOf(
-      tx,
-      distinct(rows.map((row) => row.recipientId)),
-      clock.now(),
-    );
+  /** All that a batch is decided on. Both players of each message are locked first, which orders their thread. */
+  async function read(tx, sends, now) {
+    const senderIds = distinct(sends.map(({ senderId }) => senderId));
+    const recipientIds = distinct(sends.map(({ to }) => to));
+    const pairs = sends.flatMap(({ senderId, to }) => [
+      { userId: senderId, otherId: to },
+      { userId: to, otherId: senderId },
+    ]);
+    const [viewers, known, recent, threads, views, prefsOf] = await Promise.all([
+      players.lock(tx, [...senderIds, ...recipientIds]),
+      queries.messagesById(
+        tx,
+        sends.map(({ id }) => id),
+      ),
+      queries.sentSince(tx, senderIds, now - QUOTAS.messages.windowMs),
+      queries.threadsOfPairs(tx, pairs),
+      queries.viewsOf(tx, recipientIds, now),
+      notifications.prefsOf(tx, recipientIds),
+    ]);
     const viewing = new Set(views.map(({ userId, conversationId }) => userId + conversationId));
-    const notices = rows
-      .filter((row) => !viewing.has(row.recipientId + row.conversationId))
-      .filter((row) => !threads.get(pairKey(row.recipientId, row.senderId)).isMuted)
-      .map(({ recipientId, senderId, conversationId }) => ({
-        userId: recipientId,
-        type: 'newMessage',
-        from: viewers.get(senderId),
-        onceKey: noticeKey(conversationId),
-      }));
-    await notifications.withdraw(tx, notices);
-    await notifications.send(tx, notices);
+    return {
+      viewers,
+      known: byId(known),
+      recent: byId(recent),
+      threads: new Map(threads.map((row) => [pairKey(row.userId, row.otherId), row])),
+      wantsPush: ({ userId, conversationId, isMuted }) =>
+        !isMuted &&
+        !viewing.has(userId + conversationId) &&
+        isPushed('newMessage', prefsOf(userId)),
+    };
   }
 
-  /** Decides a batch in order of arrival. Both players of each message are locked, which orders their thread. */
+  /** Decides a batch in order of arrival. */
   async function store(tx, sends) {
     const now = clock.now();
-    const userIds = distinct(sends.flatMap(({ senderId, to }) => [senderId, to]));
-    const viewers = await players.lock(tx, userIds);
-    const known = byId(await queries.messagesById(tx, distinct(sends.map(({ id }) => id))));
-    const recent = byId(
-      await queries.sentSince(
-        tx,
-        distinct(sends.map(({ senderId }) => senderId)),
-        now - QUOTAS.messages.windowMs,
-      ),
-    );
-    const threads = new Map(
-      (await queries.threadsAmong(tx, userIds)).map((row) => [
-        pairKey(row.userId, row.otherId),
-        row,
-      ]),
-    );
+    const { viewers, known, recent, threads, wantsPush } = await read(tx, sends, now);
+    const pushedIds = [];
     const touched = new Set();
     const rows = [];
 
@@ -109,6 +107,17 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
       };
       known.set(id, row);
       rows.push(row);
+      bus.send(tx, [topics.user(senderId), topics.user(to)], delivery(row));
+      if (wantsPush(theirs)) {
+        Object.assign(theirs, { noticeId: randomUUID(), noticeAt: now });
+        notifications.push(tx, [to], {
+          id: theirs.noticeId,
+          type: 'newMessage',
+          from: sender,
+          createdAt: now,
+        });
+        pushedIds.push(to);
+      }
       return null;
     }
 
@@ -116,11 +125,8 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
     for (const send of sends) answers.push(await decide(send));
     if (!rows.length) return answers;
 
-    await queries.insertMessages(tx, rows);
-    await queries.saveThreads(tx, [...touched]);
-    for (const row of rows)
-      bus.send(tx, [topics.user(row.senderId), topics.user(row.recipientId)], delivery(row));
-    await pushUnseen(tx, rows, viewers, threads);
+    await Promise.all([queries.insertMessages(tx, rows), queries.saveThreads(tx, [...touched])]);
+    notifications.announce(tx, pushedIds);
     return answers;
   }
 

@@ -1,9 +1,9 @@
 import { HEARTBEAT_MS, foldText } from '@local-chess/domain';
 import { notFound } from '../../errors.js';
-import { TIME_CURSOR, readCursor, toPage } from '../../paging.js';
+import { SEQ_CURSOR, TIME_CURSOR, readCursor, toPage } from '../../paging.js';
 import { topics } from '../../realtime/bus.js';
 import { toIso } from '../../shapes.js';
-import { asMessage, noticeKey, refusalTo } from './messages.js';
+import { asMessage, refusalTo } from './messages.js';
 import * as queries from './queries.js';
 import { createSending } from './sending.js';
 
@@ -21,6 +21,7 @@ const asConversation = (viewer, row) => ({
 
 export function createChat(parts) {
   const { db, transact, bus, clock, players, notifications } = parts;
+  notifications.addFeed(queries.messageFeed);
 
   async function requireThread(userId, conversationId) {
     const thread = await queries.threadOf(db, userId, conversationId);
@@ -63,7 +64,7 @@ export function createChat(parts) {
     async messages(user, conversationId, { cursor, limit }) {
       await requireThread(user.id, conversationId);
       const rows = await queries.messagePage(db, conversationId, {
-        after: readCursor(cursor, TIME_CURSOR),
+        after: readCursor(cursor, SEQ_CURSOR),
         limit,
       });
       const { page, nextCursor } = toPage(rows, limit, ({ seq, id }) => [seq, id]);
@@ -78,33 +79,33 @@ export function createChat(parts) {
     setMuted: async (user, conversationId, isMuted) =>
       queries.updateThread(db, await requireThread(user.id, conversationId), { isMuted: +isMuted }),
 
-    async markRead(user, conversationId) {
-      const { otherId } = await requireThread(user.id, conversationId);
+    async markRead(userId, conversationId) {
+      const { otherId } = await requireThread(userId, conversationId);
       await transact(async (tx) => {
-        const viewer = (await players.lock(tx, [user.id])).get(user.id);
+        const viewer = (await players.lock(tx, [userId])).get(userId);
         // A blocked player must not learn that the other is still reading.
-        if (!viewer.seesPlayer(otherId)) return;
-        const thread = await queries.threadOf(tx, user.id, conversationId);
+        if (!viewer?.seesPlayer(otherId)) return;
+        const thread = await queries.threadOf(tx, userId, conversationId);
+        if (!thread) return;
         const now = clock.now();
         await queries.markRead(tx, thread, now);
-        await queries.updateThread(tx, thread, { unread: 0 });
-        await notifications.withdraw(tx, [{ userId: user.id, onceKey: noticeKey(conversationId) }]);
-        notifications.announce(tx, user.id);
+        await queries.updateThread(tx, thread, { unread: 0, noticeId: null, noticeAt: null });
+        notifications.announce(tx, [userId]);
         const frame = {
           type: 'message:read',
           conversationId,
-          readerId: user.id,
+          readerId: userId,
           seq: thread.lastSeq,
           readAt: toIso(now),
         };
-        bus.send(tx, [topics.user(user.id), topics.user(otherId)], frame);
+        bus.send(tx, [topics.user(userId), topics.user(otherId)], frame);
       });
     },
 
-    async typing(user, conversationId) {
-      const { otherId } = await requireThread(user.id, conversationId);
+    async typing(userId, conversationId) {
+      const { otherId } = await requireThread(userId, conversationId);
       const [other] = await players.find([otherId]);
-      if (refusalTo(await players.viewer(user), other)) return;
+      if (refusalTo(await players.viewerOf(userId), other)) return;
       await transact((tx) =>
         bus.send(tx, topics.user(otherId), { type: 'thread:typing', conversationId }),
       );

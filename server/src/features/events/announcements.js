@@ -73,9 +73,9 @@ export function createAnnouncements(parts) {
   async function tellNeighbours(tx, card, ids) {
     const locked = await players.lock(tx, [card.hostId, ...ids]);
     const host = locked.get(card.hostId);
-    const prefs = await notifications.prefsOf(tx, ids);
+    const prefsOf = await notifications.prefsOf(tx, ids);
     const willing = ids.filter(
-      (id) => id !== host.id && host.seesPlayer(id) && prefs.get(id).nearbyMeetup,
+      (id) => id !== host.id && host.seesPlayer(id) && prefsOf(id).nearbyMeetup,
     );
     const allowed = await quotas.spendEach(tx, willing, 'nearbyNotices', QUOTAS.nearbyNotices);
     const notice = { type: 'nearbyMeetup', from: host, onceKey: `nearby ${card.id}` };

@@ -1,4 +1,4 @@
-import { batched, byId, chunks, distinct } from '../../db/batched.js';
+import { batched, byId, distinct } from '../../db/batched.js';
 import { revisionCache } from '../../db/revisionCache.js';
 import { notFound } from '../../errors.js';
 import * as queries from './queries.js';
@@ -13,6 +13,12 @@ const publicPart = ({ id, displayName, cityName, skillLevel, whoSeesRsvps }) => 
   whoSeesRsvps,
 });
 
+export const withAttendee = (card, user, details) => ({
+  ...card,
+  goingCount: card.goingCount + 1,
+  going: [...card.going, { ...publicPart(user), ...details }],
+});
+
 /** A card is all there is to know about an event, before any viewer's limits are applied. */
 export function createCards({ db, players }) {
   async function load(executor, ids) {
@@ -21,15 +27,15 @@ export function createCards({ db, players }) {
       rsvpsOf(executor, ids),
       seatAlertsOf(executor, ids),
     ]);
-    const places = byId(
-      await queries.placesById(executor, distinct(events.map(({ placeId }) => placeId))),
-    );
-    const people = new Map();
-    for (const some of chunks(
-      distinct([...events.map(({ hostId }) => hostId), ...rsvps.map(({ userId }) => userId)]),
-    )) {
-      for (const user of await players.find(some, executor)) people.set(user.id, publicPart(user));
-    }
+    const [venues, users] = await Promise.all([
+      queries.placesById(executor, distinct(events.map(({ placeId }) => placeId))),
+      players.find(
+        [...events.map(({ hostId }) => hostId), ...rsvps.map(({ userId }) => userId)],
+        executor,
+      ),
+    ]);
+    const places = byId(venues);
+    const people = byId(users.map(publicPart));
 
     const cards = byId(
       events.map((event) => {
@@ -56,15 +62,12 @@ export function createCards({ db, players }) {
 
   /** The current cards for a list of ids, in that order, leaving out those that do not exist. */
   const find = batched(async (idLists) => {
-    const revisions = [];
-    for (const some of chunks(distinct(idLists.flat()))) {
-      revisions.push(...(await queries.revisionsOf(db, 'events', some)));
-    }
-    const cards = await cached(db, revisions);
+    const cards = await cached.at(db, await queries.eventRevisions(db, distinct(idLists.flat())));
     return idLists.map((ids) => ids.map((id) => cards.get(id)).filter(Boolean));
   });
 
   return {
+    ...cached,
     find,
     /** Its host and those going still find a hidden event, to learn that it is gone. */
     async require(viewer, id) {

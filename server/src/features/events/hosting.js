@@ -12,7 +12,7 @@ import { requireActive } from '../players/service.js';
 import { asColumns } from './joining.js';
 import { requireGoodStart, startOf } from './posting.js';
 import * as queries from './queries.js';
-import { rsvpsAmong } from './rsvpQueries.js';
+import { seatOf } from './rsvpQueries.js';
 import { addDays, daysBetween, toInstant, venueClock } from './venueTime.js';
 
 const orderedSkills = z.any().check(skillsInOrder);
@@ -159,8 +159,8 @@ export function createHosting({ clock, places, joining, posting, announcements }
     removeAttendee: asHost(async (tx, host, event, userId) => {
       joining.requireOpen(event);
       if (userId === host.id) throw invalid({ userId: 'Cancel your own RSVP instead.' });
-      const [rsvp] = await rsvpsAmong(tx, [event.id], [userId]);
-      if (rsvp?.state !== 'going') throw notFound('attendee');
+      const rsvp = await seatOf(tx, event.id, userId);
+      if (!rsvp) throw notFound('attendee');
       await joining.freeSeat(tx, event, userId, 'removed');
       await announcements.toAttendees(tx, event, host, { change: 'removed' }, [rsvp]);
     }),

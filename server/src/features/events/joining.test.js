@@ -121,3 +121,28 @@ test('seats stay true when RSVPs race a lower capacity and cancellations', async
   assert.equal(attendees.length, goingCount);
   assert.ok(goingCount <= capacity);
 });
+
+test('a seat at a hidden event can be given up, by its holder alone', async (t) => {
+  const world = await startWorld(t, { MODERATOR_EMAILS: 'player1@example.org' });
+  const [moderator, host, ann] = [await world.player(), await world.player(), await world.player()];
+  const { id } = await host.postMeetup();
+  await ann.post(`/events/${id}/rsvp`);
+  await moderator.post(`/moderation/events/${id}/hide`);
+
+  const { body } = await ann.delete(`/events/${id}/rsvp`);
+  assert.deepEqual([body.state, body.title, body.goingCount], ['hidden', 'No longer available', 0]);
+  assert.equal((await ann.delete(`/events/${id}/rsvp`)).status, 404);
+  assert.deepEqual((await ann.get('/me/events')).body.events, []);
+});
+
+test('the reply to an RSVP is what a fresh read of the database gives', async (t) => {
+  const world = await startWorld(t);
+  const [host, ann, ben] = [await world.player(), await world.player(), await world.player()];
+  const url = `/events/${(await host.postMeetup({ capacity: 3, hostIsPlaying: true })).id}`;
+  for (const player of [ann, ben]) {
+    world.clock.advance(1000);
+    const { body: reply } = await player.post(`${url}/rsvp`);
+    await world.services.transact((tx) => world.services.events.playerChanged(tx, player.id));
+    assert.deepEqual({ ...reply, overlaps: [], series: null }, (await player.get(url)).body);
+  }
+});

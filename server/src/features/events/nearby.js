@@ -5,7 +5,7 @@ import {
   eventState,
   matchesFilters,
 } from '@local-chess/domain';
-import { batched, chunks, distinct } from '../../db/batched.js';
+import { batched, distinct } from '../../db/batched.js';
 import { revisionCache } from '../../db/revisionCache.js';
 import { TIME_CURSOR, readCursor, toPage } from '../../paging.js';
 import { toIso } from '../../shapes.js';
@@ -39,11 +39,7 @@ export function createNearby({ db, clock, cards }) {
   });
 
   const listingsIn = batched(async (cellLists) => {
-    const revisions = [];
-    for (const some of chunks(distinct(cellLists.flat()))) {
-      revisions.push(...(await queries.revisionsOf(db, 'cells', some)));
-    }
-    const byCell = await cached(db, revisions);
+    const byCell = await cached.at(db, await queries.cellRevisions(db, distinct(cellLists.flat())));
     return cellLists.map((cells) => cells.map((cell) => byCell.get(cell) ?? []));
   });
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { MAX_SERIES_WEEKS, MINUTE_MS, QUOTAS, cellOf, startProblem } from '@local-chess/domain';
 import { conflict, invalid } from '../../errors.js';
 import { requireActive } from '../players/service.js';
-import { NO_DETAILS, asColumns } from './joining.js';
+import { asColumns } from './joining.js';
 import * as queries from './queries.js';
-import { rsvpsAmong, saveRsvps } from './rsvpQueries.js';
+import { NO_DETAILS, saveRsvps, seatOf } from './rsvpQueries.js';
 import { addDays, toInstant, venueClock } from './venueTime.js';
 
 const REPEATED = [
@@ -139,8 +139,7 @@ export function createPosting({ transact, clock, quotas, players, places, announ
         repeatAt(last, start),
       );
       if (!dates.length) throw conflict('The next date is too far ahead to post yet.');
-      const [rsvp] = await rsvpsAmong(tx, [last.id], [host.id]);
-      await publish(tx, host, dates, rsvp?.state === 'going');
+      await publish(tx, host, dates, Boolean(await seatOf(tx, last.id, host.id)));
     },
   };
 }

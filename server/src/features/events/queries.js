@@ -1,50 +1,49 @@
 import { sql } from 'kysely';
 import { distinct } from '../../db/batched.js';
+import { prepared } from '../../db/statements.js';
 import { pageOf } from '../../paging.js';
 import { isNotBlocked } from '../../visibility/index.js';
 
 const nextRevision = { revision: sql`revision + 1` };
 
-export const eventsById = (db, ids) =>
-  db.selectFrom('events').selectAll().where('id', 'in', ids).execute();
+const withIds = (db, table, ids) => db.selectFrom(table).where('id', 'in', ids);
+const revisionsIn = (db, table, ids) => withIds(db, table, ids).select(['id', 'revision']);
+const locked = (query) => query.orderBy('id').forNoKeyUpdate();
 
-export const placesById = (db, ids) =>
-  db
-    .selectFrom('places')
-    .select(['id', 'name', 'address', 'lat', 'lng', 'cityName', 'timeZone'])
-    .where('id', 'in', ids)
-    .execute();
+export const eventsById = prepared((db, ids) => withIds(db, 'events', ids).selectAll());
+export const lockEvents = prepared((tx, ids) => locked(withIds(tx, 'events', ids).selectAll()));
+export const eventRevisions = prepared((db, ids) => revisionsIn(db, 'events', ids));
+export const lockRevisions = prepared((tx, ids) => locked(revisionsIn(tx, 'events', ids)));
+export const cellRevisions = prepared((db, ids) => revisionsIn(db, 'cells', ids));
 
-export const revisionsOf = (db, table, ids) =>
-  ids.length
-    ? db.selectFrom(table).select(['id', 'revision']).where('id', 'in', ids).execute()
-    : [];
-
-export const lockEvents = (tx, ids) =>
-  ids.length
-    ? tx
-        .selectFrom('events')
-        .selectAll()
-        .where('id', 'in', ids)
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .execute()
-    : [];
+export const placesById = prepared((db, ids) =>
+  withIds(db, 'places', ids).select([
+    'id',
+    'name',
+    'address',
+    'lat',
+    'lng',
+    'cityName',
+    'timeZone',
+  ]),
+);
 
 export const insertEvents = (tx, rows) => tx.insertInto('events').values(rows).execute();
 
 /** Every write raises the revision, which is what tells each process that its card is stale. */
-export const updateEvents = (tx, ids, changes = {}) =>
+const revise = (tx, ids, changes) =>
   tx
     .updateTable('events')
     .set({ ...changes, ...nextRevision })
-    .where('id', 'in', ids)
-    .execute();
+    .where('id', 'in', ids);
 
-export const recountSeats = (tx, ids) =>
-  updateEvents(tx, ids, {
+export const updateEvents = (tx, ids, changes) => revise(tx, ids, changes).execute();
+
+export const recountSeats = prepared((tx, ids) =>
+  revise(tx, ids, {
     goingCount: sql`(select count(*) from rsvps where "eventId" = events.id and state = 'going')`,
-  });
+  }),
+);
 
 /** Must follow any change to what a cell lists: a post, an edit, a cancellation. */
 export const touchCells = (tx, cells) =>

@@ -36,6 +36,9 @@ export function createReading({ db, clock, config, cards }) {
   return {
     one: async (viewer, id) => asEventInFull(viewer, await cards.require(viewer, id), clock.now()),
 
+    /** For a player who has just given up their seat, so it may be one that they can no longer open. */
+    justLeft: async (viewer, id) => asEventInFull(viewer, (await cards.find([id]))[0], clock.now()),
+
     async detail(viewer, id) {
       const card = await cards.require(viewer, id);
       return {

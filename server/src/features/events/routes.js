@@ -129,13 +129,26 @@ export default function eventRoutes(app, { events, players }) {
     ({ params }) => params.userId,
   );
 
-  change('POST /events/:id/rsvp', { summary: 'Take a seat' }, events.join);
+  route(
+    app,
+    'POST /events/:id/rsvp',
+    { summary: 'Take a seat', params: idParams, gives: eventInFull },
+    ({ user, params }) => events.join(user, params.id),
+  );
   change(
     'PATCH /events/:id/rsvp',
     { summary: 'Change the details of my RSVP', body: rsvpDetails },
     events.setRsvpDetails,
   );
-  change('DELETE /events/:id/rsvp', { summary: 'Give up my seat' }, events.leave);
+  route(
+    app,
+    'DELETE /events/:id/rsvp',
+    { summary: 'Give up my seat', params: idParams, gives: eventInFull },
+    async ({ user, params }) => {
+      await events.leave(user, params.id);
+      return events.justLeft(await players.viewer(user), params.id);
+    },
+  );
   change(
     'PUT /events/:id/seat-alert',
     { summary: 'Tell me if a seat opens' },
@@ -157,10 +170,10 @@ export default function eventRoutes(app, { events, players }) {
 }
 
 export const eventFrames = ({ events, players }) => ({
-  async 'event:watching'(user, { eventId }, client) {
+  async 'event:watching'(userId, { eventId }, client) {
     client.follow('event', null);
     if (!eventId) return;
-    await events.one(await players.viewer(user), eventId);
+    await events.one(await players.viewerOf(userId), eventId);
     client.follow('event', topics.event(eventId));
   },
 });

@@ -8,6 +8,7 @@ import { createNearby } from './nearby.js';
 import { createPosting } from './posting.js';
 import * as queries from './queries.js';
 import { createReading } from './reading.js';
+import { createSeating } from './seating.js';
 import { createTakedown } from './takedown.js';
 
 export function createEvents(services) {
@@ -25,6 +26,7 @@ export function createEvents(services) {
     ...createTakedown({ ...parts, joining, hosting }),
     ...hosting,
     ...joining,
+    join: createSeating(parts),
     post: posting.post,
     postIn: posting.postIn,
 

@@ -1,65 +1,85 @@
+import { sql } from 'kysely';
+import { fromExcluded, insertRows, prepared } from '../../db/statements.js';
 import { pageOf } from '../../paging.js';
 import { isNotBlocked } from '../../visibility/index.js';
 
-export const prefsOf = (db, userIds) =>
-  db.selectFrom('notificationPrefs').selectAll().where('userId', 'in', userIds).execute();
+const FED = ['id', 'type', 'actorId', 'eventId', 'createdAt'];
+
+export const prefsOf = prepared((db, userIds) =>
+  db.selectFrom('notificationPrefs').selectAll().where('userId', 'in', userIds),
+);
 
 export const savePrefs = (db, rows) =>
   db
     .insertInto('notificationPrefs')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(['userId', 'name']).doUpdateSet((eb) => ({ isOn: eb.ref('excluded.isOn') })),
+      conflict.columns(['userId', 'name']).doUpdateSet(fromExcluded(['isOn', 'changedAt'])),
     )
     .execute();
 
 /** Returns the ids that were stored: a notice whose `onceKey` was used before is not. */
-export const insertNotices = (tx, rows) =>
-  tx
-    .insertInto('notices')
-    .values(rows)
+export const insertNotices = prepared((tx, rows) =>
+  insertRows(tx, 'notices', rows, {
+    id: 'text',
+    userId: 'text',
+    type: 'text',
+    actorId: 'text',
+    eventId: 'text',
+    detail: 'text',
+    onceKey: 'text',
+    createdAt: 'bigint',
+  })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .execute();
+    .returning('id'),
+);
 
 /** A block hides the notices that the other player caused, and those about their meetups. */
-const noticesFor = (db, userId) =>
-  db
-    .selectFrom('notices')
-    .leftJoin('events', 'events.id', 'notices.eventId')
-    .where('userId', '=', userId)
-    .where(isNotBlocked(userId, 'actorId'))
-    .where(isNotBlocked(userId, 'events.hostId'));
+function noticesFor(db, user, feeds) {
+  const readUpTo = sql`cast(${user.activityReadAt} as bigint)`;
+  const readAt = sql`case when "createdAt" <= ${readUpTo} then ${readUpTo} end`;
+  const all = feeds.reduce(
+    (union, feed) =>
+      union.unionAll(
+        db
+          .selectFrom(feed.as('feed'))
+          .select([...FED, sql`null`.as('detail'), readAt.as('readAt')]),
+      ),
+    db
+      .selectFrom('notices')
+      .select([...FED, 'detail', 'readAt'])
+      .where('userId', '=', user.id),
+  );
+  return db
+    .selectFrom(all.as('notice'))
+    .leftJoin('events', 'events.id', 'notice.eventId')
+    .where(isNotBlocked(user.id, 'actorId'))
+    .where(isNotBlocked(user.id, 'events.hostId'));
+}
 
-export const noticePage = (db, userId, paging) =>
+export const noticePage = (db, user, feeds, paging) =>
   pageOf(
-    noticesFor(db, userId)
-      .leftJoin('users', 'users.id', 'notices.actorId')
-      .selectAll('notices')
-      .select(['displayName', 'cityName', 'skillLevel']),
-    ['notices.createdAt', 'notices.id'],
-    {
-      ...paging,
-      direction: 'desc',
-    },
+    noticesFor(db, user, feeds)
+      .leftJoin('users', 'users.id', 'notice.actorId')
+      .selectAll('notice')
+      .select(['events.title', 'displayName', 'cityName', 'skillLevel']),
+    ['notice.createdAt', 'notice.id'],
+    { ...paging, direction: 'desc' },
   );
 
-export const countUnread = (db, userId) =>
-  noticesFor(db, userId)
+export const countUnread = (db, user, feeds) =>
+  noticesFor(db, user, feeds)
     .select(({ fn }) => fn.countAll().as('unread'))
     .where('readAt', 'is', null)
     .executeTakeFirst();
 
-export const markRead = (tx, userId, readAt) =>
-  tx
+/** What feeds list counts as read up to the player's `activityReadAt`. */
+export async function markRead(tx, userId, readAt) {
+  await tx.updateTable('users').set({ activityReadAt: readAt }).where('id', '=', userId).execute();
+  await tx
     .updateTable('notices')
     .set({ readAt })
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
     .execute();
-
-export const deleteNotices = (tx, notices) =>
-  tx
-    .deleteFrom('notices')
-    .where((eb) => eb.or(notices.map(({ userId, onceKey }) => eb.and({ userId, onceKey }))))
-    .execute();
+}

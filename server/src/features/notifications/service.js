@@ -1,68 +1,68 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_NOTIFICATION_PREFS, NOTICE_RULES, isPushed } from '@local-chess/domain';
 import { byId, chunks, distinct } from '../../db/batched.js';
-import { TIME_CURSOR, readCursor, toPage } from '../../paging.js';
 import { topics } from '../../realtime/bus.js';
-import { toIso } from '../../shapes.js';
+import { createActivity } from './activity.js';
+import { asNotice } from './notice.js';
 import * as queries from './queries.js';
 
-const asNotice = (row, actor) => ({
-  id: row.id,
-  type: row.type,
-  eventId: row.eventId ?? undefined,
-  actor,
-  detail: JSON.parse(row.detail),
-  createdAt: toIso(row.createdAt),
-  readAt: toIso(row.readAt),
-});
+export function createNotifications(parts) {
+  const { db, transact, bus, clock } = parts;
+  const activity = createActivity(parts);
 
-export function createNotifications({ db, transact, bus, clock, visibility }) {
-  const announce = (tx, userId) => bus.send(tx, topics.user(userId), { type: 'activity:changed' });
+  /** Tells players that their Activity list has changed. */
+  const announce = (tx, userIds) =>
+    bus.send(tx, userIds.map(topics.user), { type: 'activity:changed' });
 
+  /** Pushes a notice to players who all stand in the same relationship to its `from`. */
+  function push(tx, userIds, notice) {
+    const notification = asNotice(notice, notice.from?.shownTo(userIds[0]) ?? null);
+    bus.send(tx, userIds.map(topics.user), { type: 'push', notification });
+  }
+
+  /** Returns a function that gives the switches of any of these players. */
   async function prefsOf(executor, userIds) {
-    const prefs = new Map(userIds.map((id) => [id, { ...DEFAULT_NOTIFICATION_PREFS }]));
+    const changed = new Map();
     for (const { userId, name, isOn } of await queries.prefsOf(executor, userIds)) {
-      prefs.get(userId)[name] = Boolean(isOn);
+      changed.set(userId, {
+        ...DEFAULT_NOTIFICATION_PREFS,
+        ...changed.get(userId),
+        [name]: !!isOn,
+      });
     }
-    return prefs;
+    return (userId) => changed.get(userId) ?? DEFAULT_NOTIFICATION_PREFS;
   }
 
   async function store(tx, notices) {
     const prefs = await prefsOf(tx, distinct(notices.map(({ userId }) => userId)));
+    const pushes = ({ type, userId }) => isPushed(type, prefs(userId));
     const wanted = notices
-      .map((notice) => ({ ...notice, pushes: isPushed(notice.type, prefs.get(notice.userId)) }))
-      .filter(({ type, pushes }) => pushes || NOTICE_RULES[type].alwaysListed);
+      .filter((notice) => pushes(notice) || NOTICE_RULES[notice.type].alwaysListed)
+      .map((notice) => ({ ...notice, id: randomUUID(), createdAt: clock.now() }));
     if (!wanted.length) return;
 
-    const rows = wanted.map(({ userId, type, from, eventId, detail, onceKey }) => ({
-      id: randomUUID(),
-      userId,
-      type,
-      actorId: from?.id ?? null,
-      eventId: eventId ?? null,
-      detail: JSON.stringify(detail ?? {}),
-      onceKey: onceKey ?? null,
-      createdAt: clock.now(),
+    const rows = wanted.map((notice) => ({
+      ...notice,
+      actorId: notice.from?.id,
+      detail: JSON.stringify(notice.detail ?? {}),
     }));
-    const stored = byId(await queries.insertNotices(tx, rows));
-
-    wanted.forEach(({ userId, from, pushes }, index) => {
-      if (!stored.has(rows[index].id)) return;
-      const notification = pushes && asNotice(rows[index], from?.shownTo(userId) ?? null);
-      if (notification) bus.send(tx, topics.user(userId), { type: 'push', notification });
-      announce(tx, userId);
-    });
+    const storedIds = byId(await queries.insertNotices(tx, rows));
+    const stored = wanted.filter(({ id }) => storedIds.has(id));
+    for (const notice of stored.filter(pushes)) push(tx, [notice.userId], notice);
+    announce(
+      tx,
+      stored.map(({ userId }) => userId),
+    );
   }
 
-  const prefs = async (userId) => (await prefsOf(db, [userId])).get(userId);
+  const prefs = async (userId) => (await prefsOf(db, [userId]))(userId);
 
   return {
     prefs,
     prefsOf,
     announce,
-
-    /** Takes back the notices stored under each `{userId, onceKey}`, so the key can be used again. */
-    withdraw: (tx, notices) => notices.length && queries.deleteNotices(tx, notices),
+    push,
+    addFeed: activity.addFeed,
 
     /**
      * Stores notices with the change that causes them, and pushes those that the switches allow.
@@ -76,28 +76,20 @@ export function createNotifications({ db, transact, bus, clock, visibility }) {
     },
 
     async setPrefs(userId, changes) {
-      const rows = Object.entries(changes).map(([name, isOn]) => ({ userId, name, isOn: +isOn }));
+      const before = await prefs(userId);
+      const rows = Object.entries(changes)
+        .filter(([name, isOn]) => isOn !== before[name])
+        .map(([name, isOn]) => ({ userId, name, isOn: +isOn, changedAt: clock.now() }));
       if (rows.length) await queries.savePrefs(db, rows);
       return prefs(userId);
     },
 
-    async list(user, { cursor, limit }) {
-      const viewer = (await visibility.viewers(db, [user])).get(user.id);
-      const rows = await queries.noticePage(db, user.id, {
-        after: readCursor(cursor, TIME_CURSOR),
-        limit,
-      });
-      const { page, nextCursor } = toPage(rows, limit, (row) => [row.createdAt, row.id]);
-      const notifications = page.map((row) =>
-        asNotice(row, row.actorId && viewer.asPlayer({ ...row, id: row.actorId })),
-      );
-      return { notifications, nextCursor, ...(await queries.countUnread(db, user.id)) };
-    },
+    list: activity.list,
 
     markRead: (userId) =>
       transact(async (tx) => {
         await queries.markRead(tx, userId, clock.now());
-        announce(tx, userId);
+        announce(tx, [userId]);
       }),
   };
 }

@@ -1,17 +1,16 @@
+import { prepared } from '../../db/statements.js';
 import { containsText } from '../../db/textSearch.js';
 import { pageOf } from '../../paging.js';
 import { isNotBlocked } from '../../visibility/index.js';
 
 const usersWith = (db, ids) => db.selectFrom('users').selectAll().where('id', 'in', ids);
 
-export const usersById = (db, ids) =>
-  ids.length
-    ? usersWith(db, ids).where('displayName', 'is not', null).orderBy('searchName').execute()
-    : [];
+export const usersById = prepared((db, ids) =>
+  usersWith(db, ids).where('displayName', 'is not', null).orderBy('searchName'),
+);
 
 /** Always in the order of ids, and before any event, so that transactions cannot deadlock. */
-export const lockUsers = (tx, ids) =>
-  ids.length ? usersWith(tx, ids).orderBy('id').forNoKeyUpdate().execute() : [];
+export const lockUsers = prepared((tx, ids) => usersWith(tx, ids).orderBy('id').forNoKeyUpdate());
 
 export const updateUser = (tx, id, changes) =>
   tx.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirst();

@@ -21,6 +21,8 @@ export function createPlayers({ db, bus, gazetteer, visibility, config }) {
   const find = async (ids, executor = db) =>
     (await queries.usersById(executor, distinct(ids))).filter(isOnboarded);
 
+  const viewer = async (user) => (await visibility.viewers(db, [user])).get(user.id);
+
   function cityColumns(cityId) {
     const city = gazetteer.cityById(cityId);
     if (!city) throw invalid({ cityId: 'Choose a city from the search.' });
@@ -39,7 +41,14 @@ export function createPlayers({ db, bus, gazetteer, visibility, config }) {
     /** Those of the given players who have a profile, in order of name. */
     find,
     inCell: (cell, afterId, limit) => queries.usersInCell(db, cell, afterId, limit),
-    viewer: async (user) => (await visibility.viewers(db, [user])).get(user.id),
+    viewer,
+
+    /** For a socket, which knows only its player's id. */
+    async viewerOf(id) {
+      const [user] = await find([id]);
+      requireOnboarded(user);
+      return viewer(user);
+    },
 
     viewers: async (executor, ids) => visibility.viewers(executor, await find(ids, executor)),
 

@@ -1,0 +1,55 @@
+import { OperatorNode, sql } from 'kysely';
+
+// A list or a set of rows is sent as one parameter, so that a statement's text does not depend on
+// its length. It can then be compiled once here, and planned once by the database.
+
+/** Stands for a value that `pick(args)` takes from a statement's arguments at each call. */
+export class Slot {
+  constructor(pick) {
+    this.pick = pick;
+  }
+
+  map = (change) => new Slot((args) => change(this.pick(args)));
+}
+
+export class RowSet {
+  constructor(slot, types) {
+    this.slot = slot;
+    this.types = types;
+  }
+}
+
+/** In a prepared statement, a `select` of the objects in `slot`. `types` is `{column: SQL type}`. */
+export const rowsOf = (slot, types) => sql.val(new RowSet(slot, types));
+
+export const insertRows = (db, table, slot, types) =>
+  db.insertInto(table).columns(Object.keys(types)).expression(rowsOf(slot, types));
+
+/** The value on the right of `in`, when it is a list or a slot for one. */
+export function listAfterIn({ operator, rightOperand }) {
+  const isIn = OperatorNode.is(operator) && operator.operator === 'in';
+  if (isIn && rightOperand.kind === 'PrimitiveValueListNode') return rightOperand.values;
+  return isIn && rightOperand.value instanceof Slot ? rightOperand.value : null;
+}
+
+/**
+ * For the busiest queries: `build(db, ...slots)` runs once, not at each call. Returns
+ * `(db, ...args) -> rows`.
+ */
+export function prepared(build) {
+  const slots = Array.from({ length: build.length - 1 }, (_, at) => new Slot((args) => args[at]));
+  const byDialect = new Map();
+
+  return async (db, ...args) => {
+    const executor = db.getExecutor();
+    const dialect = executor.adapter.constructor;
+    if (!byDialect.has(dialect)) byDialect.set(dialect, build(db, ...slots).compile());
+    const query = byDialect.get(dialect);
+    const parameters = query.parameters.map((one) => (one instanceof Slot ? one.pick(args) : one));
+    return (await executor.executeQuery({ ...query, parameters })).rows;
+  };
+}
+
+/** For an upsert: these columns take the values of the row that met a conflict. */
+export const fromExcluded = (columns) => (eb) =>
+  Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));
