@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MESSAGE_AUDIENCES, RSVP_AUDIENCES } from '../enums.js';
 import { LENGTHS, SIGN_IN_CODE } from '../limits.js';
 import { DEFAULT_NOTIFICATION_PREFS } from '../notices.js';
-import { line, skillLevel } from './fields.js';
+import { line, pasted, skillLevel } from './fields.js';
 
 const BAD_EMAIL = 'Enter an e-mail address, like name@example.org.';
 export const email = z
@@ -13,8 +13,7 @@ export const email = z
   .regex(z.regexes.html5Email, BAD_EMAIL);
 
 const BAD_CODE = `Enter the ${SIGN_IN_CODE.digits} digits of the code.`;
-const code = z
-  .string(BAD_CODE)
+const code = pasted(BAD_CODE)
   .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), BAD_CODE);
 

@@ -19,6 +19,7 @@ import {
   positionQuery,
   skillLevel,
   timeControl,
+  toMilliseconds,
   wholeNumber,
 } from './fields.js';
 
@@ -27,6 +28,7 @@ const BAD_START = 'Choose a date and time.';
 /** A time on the venue's clock, such as `2027-03-30T19:00`. */
 export const localTime = z.iso
   .datetime({ local: true, error: BAD_START })
+  .overwrite(toMilliseconds)
   .refine((text) => !text.endsWith('Z'), BAD_START);
 
 /** What a host can set on an event of the given type, the start aside. */

@@ -24,13 +24,22 @@ export const line = (length) => sizedText(length, (text) => text.replace(/[\t\r\
 /** Text that may span lines: trimmed only. */
 export const paragraph = (length) => sizedText(length, (text) => text.trim());
 
+/** A short value that is tidied before it is checked. Tidying a page of text could take seconds. */
+export const pasted = (message) => z.string(message).max(300, { error: message, abort: true });
+
 export function wholeNumber({ min, max }) {
   const message = `Use a whole number from ${min} to ${max}.`;
   return z.int(message).min(min, message).max(max, message);
 }
 
 export const id = z.guid('This is not a valid id.').toLowerCase();
-export const instant = z.iso.datetime({ offset: true, error: 'Use an ISO 8601 date and time.' });
+
+/** ISO 8601 allows any number of decimals, and date libraries do not. */
+export const toMilliseconds = (time) => time.replace(/(\.\d{3})\d+/, '$1');
+
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Use an ISO 8601 date and time.' })
+  .overwrite(toMilliseconds);
 export const skillLevel = z.enum(SKILL_LEVELS, 'Choose a skill level.');
 export const timeControl = z.enum(TIME_CONTROLS, 'Choose a time control.');
 

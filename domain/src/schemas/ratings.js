@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { wholeNumber } from './fields.js';
+import { pasted, wholeNumber } from './fields.js';
 
 /** A username or id, also when it is pasted as a profile address or with an @. */
 const handle = (pattern, message) =>
-  z
-    .string(message)
+  pasted(message)
     .overwrite((text) =>
       text
         .trim()

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { codeSignIn, newPassword, profileChanges } from './account.js';
 import { eventChanges, nearbyQuery, newEvent } from './events.js';
 import { clientFrame } from './frames.js';
+import { ratingLinks } from './ratings.js';
 
 const MEETUP = {
   title: 'Blitz at the café',
@@ -72,6 +73,17 @@ test('a nearby query reads numbers and lists from text, and an empty latitude is
   assert.deepEqual([query.lat, query.lng, query.radius], [0, -1.5, 50]);
   assert.deepEqual(query.type, ['meetup', 'club']);
   assert.deepEqual(badFields(nearbyQuery, { lat: '', lng: '0', radius: '51' }), ['lat', 'radius']);
+});
+
+test('a time keeps three decimals at most', () => {
+  const fine = { startLocal: '2027-03-30T19:00:00.123456789012' };
+  assert.equal(eventChanges('meetup').parse(fine).startLocal, '2027-03-30T19:00:00.123');
+});
+
+test('a page of text is refused before it is tidied into a code or a username', () => {
+  const page = ' '.repeat(1000);
+  assert.deepEqual(badFields(codeSignIn, { email: 'a@b.org', code: `123456${page}` }), ['code']);
+  assert.deepEqual(badFields(ratingLinks.lichess, { handle: `ann${page}` }), ['handle']);
 });
 
 test('no JSON makes a schema throw', () => {
