@@ -14,8 +14,9 @@ export const PROMINENT_WEIGHT = 500_000;
 
 const TABLES = `
   CREATE TABLE towns (
-    id INTEGER PRIMARY KEY, cityId INTEGER, name TEXT, region TEXT, regionCode TEXT,
-    countryCode TEXT, lat REAL, lng REAL, cell INTEGER, timeZone TEXT, population INTEGER
+    id INTEGER PRIMARY KEY, cityId INTEGER, likelyCityId INTEGER, name TEXT, region TEXT,
+    regionCode TEXT, countryCode TEXT, lat REAL, lng REAL, cell INTEGER, timeZone TEXT,
+    population INTEGER
   );
   CREATE TABLE names (key TEXT, townId INTEGER, weight INTEGER, PRIMARY KEY (key, townId))
     WITHOUT ROWID;
@@ -41,7 +42,7 @@ function weightedNames({ name, asciiName, otherNames, population }) {
 /** Writes the gazetteer to a new SQLite file. */
 export async function buildGazetteer(file) {
   const towns = await readTowns();
-  const cityOf = foldDistricts(towns);
+  const { cityOf, likelyCityOf } = foldDistricts(towns);
 
   const db = new Database(file);
   try {
@@ -49,13 +50,13 @@ export async function buildGazetteer(file) {
     db.pragma('journal_mode = MEMORY');
     db.pragma('cache_size = -100000');
     db.exec(TABLES);
-    const addTown = db.prepare('INSERT INTO towns VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
+    const addTown = db.prepare('INSERT INTO towns VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
     const addName = db.prepare('INSERT INTO names VALUES (?, ?, ?)');
     db.transaction(() => {
       for (const town of towns) {
         const { id, name, region, adminCodes, countryCode, lat, lng, timeZone, population } = town;
         const whereabouts = [region, adminCodes[0], countryCode, lat, lng, cellOf(town), timeZone];
-        addTown.run(id, cityOf(town).id, name, ...whereabouts, population);
+        addTown.run(id, cityOf(town).id, likelyCityOf(town).id, name, ...whereabouts, population);
         for (const [key, weight] of weightedNames(town)) addName.run(key, id, weight);
       }
       db.exec(INDEXES);

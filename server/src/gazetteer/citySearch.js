@@ -17,7 +17,7 @@ const CONFIDENT_SCORE = 5000;
 const NEARBY = { boost: 20, fadeKm: 50 };
 
 const matchesOf = (names) => `
-  SELECT cityId, region, regionCode, countryCode, lat, lng, weight
+  SELECT cityId, likelyCityId, region, regionCode, countryCode, lat, lng, weight
   FROM (${names}) AS matches CROSS JOIN towns ON towns.id = matches.townId`;
 
 const completionsFrom = (source, condition) => `
@@ -83,8 +83,12 @@ export function createCitySearch(db) {
     // Regions are known only by their English names, so "München, Bayern" is read as "München".
     if (found.length === 0 && text.includes(',')) return searchCityIds(text.split(',')[0], near);
     const ranked = found
-      .map(({ town, score }) => ({ cityId: town.cityId, score: score * nearness(town, near) }))
+      .map(({ town, score }) => ({ town, score: score * nearness(town, near) }))
       .sort((a, b) => b.score - a.score);
-    return [...new Set(ranked.map(({ cityId }) => cityId))].slice(0, MAX_RESULTS);
+    // The best match may be a neighbourhood, so the city around it is offered next.
+    const [best, ...others] = ranked.map(({ town }) => town);
+    if (!best) return [];
+    const ids = [best.cityId, best.likelyCityId, ...others.map(({ cityId }) => cityId)];
+    return [...new Set(ids)].slice(0, MAX_RESULTS);
   };
 }

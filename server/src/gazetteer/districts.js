@@ -5,6 +5,31 @@ import KDBush from 'kdbush';
 // Only a city of this size absorbs a neighbour that GeoNames does not mark as a district.
 const LARGE_CITY = 100_000;
 
+// GeoNames lists the boroughs of these as towns, just as it does the separate cities around São
+// Paulo or Los Angeles. The list is model-compiled.
+const CITIES_OF_BOROUGHS = new Set(
+  Object.values({
+    Abidjan: 2293538,
+    Ankara: 323786,
+    Bangkok: 1609350,
+    Beijing: 1816670,
+    Delhi: 1273294,
+    Havana: 3553478,
+    'Hong Kong': 1819729,
+    Istanbul: 745044,
+    İzmir: 311046,
+    Kinshasa: 2314302,
+    Lagos: 2332459,
+    London: 2643743,
+    'Mexico City': 3530597,
+    Moscow: 524901,
+    'New York City': 5128581,
+    Taipei: 1668341,
+    Tokyo: 1850147,
+    Toronto: 6167865,
+  }),
+);
+
 const reachKm = ({ population }) => Math.max(2, 10 * Math.cbrt(population / 1e6));
 
 const agreeOnLevels = (parent, town, levels) =>
@@ -12,6 +37,12 @@ const agreeOnLevels = (parent, town, levels) =>
     const other = town.adminCodes[level];
     return !code || !other || code === other;
   });
+
+/** The third code is a municipality or smaller. In China the second is already the city. */
+function sharesMunicipality(parent, town) {
+  const level = town.countryCode === 'CN' ? 1 : 2;
+  return Boolean(parent.adminCodes[level]) && parent.adminCodes[level] === town.adminCodes[level];
+}
 
 // Added to a doubtful parent's remoteness, it lets any certain one win.
 const LAST_RESORT = 2;
@@ -36,8 +67,10 @@ function finderFor(towns) {
 }
 
 /**
- * Returns a function from a town to the city that it is part of, or to itself. Players can
- * message within their city, so Brooklyn and Manhattan have to be the same one.
+ * Players can message within their city, so Brooklyn and Manhattan have to be the same one.
+ * - `cityOf(town)` is the city that a town is part of, or the town itself.
+ * - `likelyCityOf(town)` also folds a small town that may be either a neighbourhood or a city of
+ *   its own. It is a guess to offer, and the player can still choose the town.
  */
 export function foldDistricts(towns) {
   const districtsAround = finderFor(towns.filter((town) => town.isDistrict));
@@ -57,7 +90,20 @@ export function foldDistricts(towns) {
     }
   }
 
-  return function cityOf(town) {
-    return bestParents.has(town) ? cityOf(bestParents.get(town).parent) : town;
+  const parentOf = (town) => bestParents.get(town)?.parent;
+  const liesInBoroughs = (town) =>
+    Boolean(town) && (CITIES_OF_BOROUGHS.has(town.id) || liesInBoroughs(parentOf(town)));
+
+  // Anything else may be a separate city that only touches its parent.
+  const isPartOfParent = (town) =>
+    town.isDistrict || sharesMunicipality(parentOf(town), town) || liesInBoroughs(town);
+
+  const foldWhile = (isFolded) =>
+    function rootOf(town) {
+      return parentOf(town) && isFolded(town) ? rootOf(parentOf(town)) : town;
+    };
+  return {
+    cityOf: foldWhile(isPartOfParent),
+    likelyCityOf: foldWhile((town) => isPartOfParent(town) || town.population < LARGE_CITY),
   };
 }

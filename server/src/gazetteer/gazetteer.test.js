@@ -73,6 +73,30 @@ test('a district resolves to its city', () => {
   assert.equal(gazetteer.cityById(1), undefined);
 });
 
+test('a city that touches a larger one stays a city of its own', () => {
+  for (const [name, lat, lng] of [
+    ['Berkeley', 37.872, -122.273],
+    ['Guarulhos', -23.463, -46.533],
+    ['Ramat Gan', 32.082, 34.811],
+  ]) {
+    const [city] = gazetteer.searchCities(name);
+    assert.equal(city.name, name);
+    assert.equal(gazetteer.cityById(city.id).name, name);
+    assert.equal(gazetteer.cityAt({ lat, lng }).name, name);
+  }
+});
+
+test('a small town beside a city can be chosen, and the city is offered next', () => {
+  const [town, city] = gazetteer.searchCities('Beverly Hills');
+  assert.deepEqual([town.name, city.name], ['Beverly Hills', 'Los Angeles']);
+});
+
+test('boroughs that the data lists as towns still belong to their city', () => {
+  assert.equal(first('Islington'), 'London, England');
+  assert.equal(gazetteer.searchCities('Mokotów')[0].name, 'Warsaw');
+  assert.equal(gazetteer.searchCities('Üsküdar')[0].name, 'Istanbul');
+});
+
 test('the poles, the date line and mid-ocean have a city, a zone and a map', () => {
   for (const [lat, lng] of [
     [90, 0],

@@ -35,7 +35,7 @@ export function createReverseLookup(db) {
   }
 
   // The nearest centre is often a suburb's, so a larger town pulls from further away.
-  function townAt(point) {
+  function strongestPull(point) {
     const towns = nearestTowns(point);
     // Zone borders follow national ones, which keeps Detroit and Windsor apart.
     const countries = zonesAt(point).flatMap((zone) => countriesUsing.all(zone));
@@ -48,10 +48,12 @@ export function createReverseLookup(db) {
     return byId.get(best.id);
   }
 
+  const townAt = (point) => byId.get(strongestPull(point).likelyCityId);
+
   function timeZoneAt(point) {
     const zones = zonesAt(point);
     if (zones.length === 1 && !isNautical(zones[0])) return zones[0];
-    const town = townAt(point);
+    const town = strongestPull(point);
     const isOffshore = isNautical(zones[0]) && distanceKm(town, point) <= OFFSHORE_KM;
     return isOffshore || zones.includes(town.timeZone) ? town.timeZone : zones[0];
   }
