@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
+import { endSessions } from '../services/auth/endSessions';
 import { restoreSession } from '../services/auth/session';
 import { watchConnectivity } from '../services/connectivity';
 import { useSession } from '../stores/session';
+import { useOnline } from './useOnline';
 
 /** Picks up the saved sign-in at launch, and gives the session from then on. */
 export function useSessionStart() {
@@ -10,5 +12,11 @@ export function useSessionStart() {
     restoreSession();
     return stopWatching;
   }, []);
+
+  const isOnline = useOnline();
+  useEffect(() => {
+    if (isOnline) endSessions();
+  }, [isOnline]);
+
   return useSession();
 }

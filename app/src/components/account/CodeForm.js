@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { codeSignIn, newPassword } from '@local-chess/domain';
 import { useForm } from 'react-hook-form';
 import { signInWords } from '../../constants/accountWords';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useCodeDestination, useSignIn } from '../../hooks/useSignIn';
 import { useSubmit } from '../../hooks/useSubmit';
 import AppText from '../common/AppText';
@@ -17,6 +18,7 @@ const codeAndPassword = codeOnly.extend(newPassword.shape);
 export default function CodeForm({ email, isReset, onBack }) {
   const { signInWithCode, resetPassword } = useSignIn();
   const destination = useCodeDestination(email);
+  useAndroidBack(onBack);
   const form = useForm({
     resolver: zodResolver(isReset ? codeAndPassword : codeOnly),
     defaultValues: { code: '', password: '' },

@@ -3,14 +3,10 @@ import { useSession } from '../../stores/session';
 import { fetchMe } from '../account';
 import { wipeDevice } from '../deviceStore';
 import { http } from '../http';
-import { authService } from './authService';
+import { endSessions } from './endSessions';
 import { adoptTokens, dropTokens, loadTokens, onTokenRefused } from './tokens';
-import { tokenStore } from './tokenStore';
 
 const ACCOUNT_KEY = 'account';
-const GOODBYE_TIMEOUT_MS = 3000;
-
-const ignore = () => {};
 
 let account = null;
 
@@ -56,8 +52,6 @@ onTokenRefused(() => {
 export async function restoreSession() {
   try {
     if (await loadTokens()) return await enterAs((await savedAccount()) ?? (await fetchMe()));
-    // Finishes a sign-out that was made offline and left the cookie behind.
-    if (tokenStore.outlivesSignOut) authService().revoke({}).catch(ignore);
   } catch {
     // Unreadable tokens, a refusal, or no network and no known player: all lead to Welcome.
   }
@@ -70,11 +64,10 @@ export async function startSession({ user, ...tokens }) {
   await enterAs(user);
 }
 
-/** Always succeeds on the device. The server is told if it can be reached. */
+/** Always succeeds on the device. The server is told now, or when it can next be reached. */
 export async function signOut() {
-  await http.put('/me/push-token', { token: null }, { timeout: GOODBYE_TIMEOUT_MS }).catch(ignore);
   const tokens = await leave({ wasRefused: false });
-  if (tokens) await authService().revoke(tokens).catch(ignore);
+  if (tokens) await endSessions({ refreshToken: tokens.refreshToken });
 }
 
 /** The server ends every session itself, so there is nothing left to revoke. */
