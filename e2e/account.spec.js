@@ -1,11 +1,10 @@
 import { STAND_IN_CODE } from '@local-chess/domain';
 import { expect, savedForOffline, test } from './support/fixtures.js';
+import { button, field, tab } from './support/locators.js';
 
 const NO_CHESS = 'No chess near you yet – post a meetup.';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const field = (page, name) => page.getByLabel(name, { exact: true });
-const mapTab = (page) => page.getByRole('tab', { name: 'Map' });
+const mapTab = (page) => tab(page, 'Map');
 
 async function askForCode(page, email) {
   await field(page, 'E-mail address').fill(email);

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { DAY_MS } from '@local-chess/domain';
 import { expect, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
 const IN_BERLIN = { locale: 'en-GB', timezoneId: 'Europe/Berlin' };
 const SETTINGS = '/settings/notifications';
@@ -61,7 +62,7 @@ test('a switch is saved, and a failed save puts it back and offers a retry', asy
   await expect(page.getByText('That change was not saved.')).toBeVisible();
   await expect(changes).not.toBeChecked();
 
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await button(page, 'Try again').click();
   await expect(changes).toBeChecked();
   await expect.poll(async () => (await ann.get('/me/notification-prefs')).eventChange).toBe(true);
 });
@@ -83,19 +84,19 @@ test('a moved meetup shows both times in Activity, though its switch is off', as
   const page = await openListening(open, guest, '/');
 
   await host.patch(`/events/${event.id}`, { startLocal: nextWeekAt('19:30') });
-  const bell = page.getByRole('button', { name: 'Activity, 1 new' });
+  const bell = button(page, 'Activity, 1 new');
   await expect(bell).toBeVisible();
   await expect(page.getByText('has moved')).toHaveCount(0);
   await bell.click();
 
-  const notice = page.getByRole('button', { name: /Tuesday blitz has moved/ });
+  const notice = button(page, /Tuesday blitz has moved/);
   await expect(notice).toContainText(/Was .*18:00 – 20:00/);
   await expect(notice).toContainText(/Now .*19:30 – 21:30/);
   await expect.poll(async () => (await guest.get('/me/notifications')).unread).toBe(0);
   await expect(notice).toContainText('New');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Activity', exact: true }).click();
+  await button(page, 'Back').click();
+  await button(page, 'Activity').click();
   await notice.click();
   await expect(page).toHaveURL(`/e/${event.id}`);
 });
@@ -105,7 +106,7 @@ test('a push shows as a banner that opens its event', async ({ player, open }) =
   const page = await openListening(open, ben, SETTINGS);
 
   const event = await ann.postMeetup({ title: 'Park rapid' });
-  await page.getByRole('button', { name: 'New meetup near you: Park rapid' }).click();
+  await button(page, 'New meetup near you: Park rapid').click();
 
   await expect(page).toHaveURL(`/e/${event.id}`);
 });
@@ -116,7 +117,7 @@ test('a friend request in Activity opens the sender’s profile', async ({ playe
   await expect(page.getByText('Nothing new yet')).toBeVisible();
 
   await ann.post(`/friends/${ben.id}`);
-  await page.getByRole('button', { name: /Ann sent you a friend request/ }).click();
+  await button(page, /Ann sent you a friend request/).click();
 
   await expect(page).toHaveURL(`/p/${ann.id}`);
 });
@@ -133,7 +134,7 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(page.getByText('The café is closed.')).toBeVisible();
     expect(await violations()).toEqual([]);
 
-    await page.getByRole('button', { name: 'Notification settings' }).click();
+    await button(page, 'Notification settings').click();
     await expect(page.getByRole('switch')).toHaveCount(6);
     expect(await violations()).toEqual([]);
   });

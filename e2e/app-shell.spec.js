@@ -1,4 +1,5 @@
 import { expect, savedForOffline, test } from './support/fixtures.js';
+import { button, tab } from './support/locators.js';
 
 test('a link opens with no network once the app has been loaded', async ({ player, open }) => {
   const page = await open(await player());
@@ -7,7 +8,7 @@ test('a link opens with no network once the app has been loaded', async ({ playe
   await page.context().setOffline(true);
   await page.goto('/players');
 
-  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+  await expect(tab(page, 'Map')).toBeVisible();
 });
 
 test('the service worker keeps the app and its map, and no reply of the API', async ({
@@ -19,7 +20,7 @@ test('the service worker keeps the app and its map, and no reply of the API', as
   const page = await open(ann);
   await savedForOffline(page);
   await page.reload();
-  await expect(page.getByRole('button', { name: /Blitz at the café/ })).toBeVisible();
+  await expect(button(page, /Blitz at the café/)).toBeVisible();
   await page.goto('/health');
   await expect(page.getByText('"ok"')).toBeVisible();
 

@@ -1,15 +1,8 @@
 import { expect, test } from './support/fixtures.js';
+import { button, card, confirm, field, shown, tab } from './support/locators.js';
 
 const MODERATOR = { name: 'Mo', email: 'moderator@example.org' };
 test.use({ serverOptions: { env: { MODERATOR_EMAILS: MODERATOR.email } } });
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const row = (page, name) => page.getByRole('button', { name });
-const field = (page, name) => page.getByLabel(name, { exact: true });
-const tab = (page, name) => page.getByRole('tab', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
-const card = (page, text) => page.getByRole('article').filter({ hasText: text });
-const agree = (page, name) => button(page.locator('[aria-modal=true]').last(), name).click();
 
 async function listedClub(organiser, moderator, overrides) {
   const { lat, lng } = organiser.city;
@@ -30,7 +23,7 @@ test('a club is submitted and verified, and a player RSVPs to a session', async 
   test.slow();
   const [ann, ben, mo] = [await player(), await player({ name: 'Ben' }), await player(MODERATOR)];
   const organiser = await open(ann, '/profile');
-  await row(organiser, /My clubs/).click();
+  await button(organiser, /My clubs/).click();
   await button(organiser, 'Submit a club').click();
   await field(organiser, 'Club name').fill('Rook Club');
   await tab(organiser, 'Drop a pin').click();
@@ -43,25 +36,25 @@ test('a club is submitted and verified, and a player RSVPs to a session', async 
   await button(organiser, 'Add a session').click();
   await organiser.getByRole('radio', { name: 'Tuesday' }).click();
   await button(organiser, 'Submit for review').click();
-  await expect(shown(organiser, 'Use a time such as 19:00.')).toBeVisible();
+  await expect(shown(organiser, 'Use a time such as 19:00.').first()).toBeVisible();
   await field(organiser, 'Tuesday opens').fill('1730');
   await button(organiser, 'Submit for review').click();
   await expect(organiser).toHaveURL(/\/c\/[\da-f-]+$/);
-  await expect(shown(organiser, 'Pending verification')).toBeVisible();
-  await expect(shown(organiser, '17:30–22:00')).toBeVisible();
+  await expect(shown(organiser, 'Pending verification').first()).toBeVisible();
+  await expect(shown(organiser, '17:30–22:00').first()).toBeVisible();
 
   const visitor = await open(ben, organiser.url());
-  await expect(shown(visitor, 'This club is not listed')).toBeVisible();
+  await expect(shown(visitor, 'This club is not listed').first()).toBeVisible();
 
   const moderator = await open(mo, '/profile');
-  await row(moderator, /Moderation/).click();
+  await button(moderator, /Moderation/).click();
   await button(moderator, 'Verify').click();
-  await expect(shown(moderator, 'No clubs are waiting')).toBeVisible();
+  await expect(shown(moderator, 'No clubs are waiting').first()).toBeVisible();
 
   await visitor.goto('/');
-  await row(visitor, /^Rook Club, Old Library/).click();
-  await expect(shown(visitor, /^Verified$/)).toBeVisible();
-  await expect(shown(visitor, 'https://rook.example.org')).toBeVisible();
+  await button(visitor, /^Rook Club, Old Library/).click();
+  await expect(shown(visitor, /^Verified$/).first()).toBeVisible();
+  await expect(shown(visitor, 'https://rook.example.org').first()).toBeVisible();
   await button(visitor, 'RSVP').first().click();
   await expect(button(visitor, 'Cancel RSVP')).toBeVisible();
   await expect
@@ -69,11 +62,11 @@ test('a club is submitted and verified, and a player RSVPs to a session', async 
     .toMatchObject([{ type: 'session', goingCount: 1 }]);
 
   await organiser.goto('/activity');
-  await shown(organiser, 'Rook Club is verified and on the map').click();
+  await shown(organiser, 'Rook Club is verified and on the map').first().click();
   await button(organiser, 'Edit').click();
   await field(organiser, 'Start time').fill('20');
   await button(organiser, 'Save changes').click();
-  await expect(shown(organiser, 'Club saved')).toBeVisible();
+  await expect(shown(organiser, 'Club saved').first()).toBeVisible();
   const [session] = (await ben.get('/me/events?list=going')).events;
   expect(session.startLocal).toContain('T20:00');
 });
@@ -82,19 +75,19 @@ test('a player claims a club from the list, then posts a tournament', async ({ p
   const [ann, ben, mo] = [await player(), await player({ name: 'Ben' }), await player(MODERATOR)];
   await listedClub(ann, mo);
   const page = await open(ben);
-  await expect(row(page, /^Rook Club, Old Library/)).toBeVisible();
-  await row(page, /List/).click();
-  await row(page, /Rook Club/).click();
-  await row(page, /Claim this club/).click();
+  await expect(button(page, /^Rook Club, Old Library/)).toBeVisible();
+  await button(page, /List/).click();
+  await button(page, /Rook Club/).click();
+  await button(page, /Claim this club/).click();
   await page.getByLabel(/How can a moderator check/).fill('I am the secretary.');
   await button(page, 'Send claim').click();
-  await expect(shown(page, 'Claim sent')).toBeVisible();
+  await expect(shown(page, 'Claim sent').first()).toBeVisible();
 
   const moderator = await open(mo, '/moderate');
   await tab(moderator, /Claims/).click();
   await button(card(moderator, 'I am the secretary.'), 'Approve').click();
-  await agree(moderator, 'Approve');
-  await expect(shown(moderator, 'No claims are waiting')).toBeVisible();
+  await confirm(moderator, 'Approve');
+  await expect(shown(moderator, 'No claims are waiting').first()).toBeVisible();
 
   await page.reload();
   await button(page, 'Post tournament').click();
@@ -102,7 +95,7 @@ test('a player claims a club from the list, then posts a tournament', async ({ p
   await field(page, 'Capacity').fill('200');
   await button(page, 'Post tournament').click();
   await expect(page).toHaveURL(/\/e\/[\da-f-]+$/);
-  await row(page, /About the club/).click();
+  await button(page, /About the club/).click();
   await expect(card(page, 'Spring Open').last()).toContainText('200');
 });
 
@@ -115,18 +108,18 @@ test('a moderator hides an event, suspends its host and undoes both', async ({ p
   const page = await open(mo, '/moderate');
   await tab(page, /Reports/).click();
   await button(card(page, 'Spam'), 'Hide').click();
-  await agree(page, 'Hide');
+  await confirm(page, 'Hide');
   await expect(card(page, 'Spam')).toHaveCount(0);
   await button(card(page, 'Rude'), 'Suspend').click();
-  await agree(page, 'Suspend');
-  await expect(shown(page, 'No open reports')).toBeVisible();
+  await confirm(page, 'Suspend');
+  await expect(shown(page, 'No open reports').first()).toBeVisible();
   await expect(ben.get(`/events/${id}`)).rejects.toThrow('404');
 
   const suspended = await open(ann, '/club-form');
-  await expect(shown(suspended, /Your account is suspended/)).toBeVisible();
+  await expect(shown(suspended, /Your account is suspended/).first()).toBeVisible();
   await expect(button(suspended, 'Submit for review')).toBeDisabled();
   await suspended.goto('/moderate');
-  await expect(shown(suspended, 'Only moderators can open this')).toBeVisible();
+  await expect(shown(suspended, 'Only moderators can open this').first()).toBeVisible();
 
   await tab(page, 'Log').click();
   await button(card(page, 'Player suspended'), 'Undo').click();
@@ -148,16 +141,16 @@ test('a moderator rejects a club and dismisses a report, and a suspension shows 
   const page = await open(mo, '/moderate');
   await tab(page, /Reports/).click();
   await button(card(page, 'Closed down'), 'Dismiss').click();
-  await expect(shown(page, 'No open reports')).toBeVisible();
+  await expect(shown(page, 'No open reports').first()).toBeVisible();
   await tab(page, /Clubs/).click();
   await button(card(page, 'Renamed Club'), 'Reject').click();
-  await agree(page, 'Reject');
+  await confirm(page, 'Reject');
   await expect.poll(async () => (await ann.get(`/clubs/${id}`)).verification).toBe('rejected');
 
   const form = await open(ben, '/post');
   await expect(field(form, 'Title')).toBeVisible();
   await mo.post(`/moderation/users/${ben.id}/suspend`);
-  await expect(shown(form, /suspended/)).toBeVisible();
+  await expect(shown(form, /suspended/).first()).toBeVisible();
 });
 
 test('an organiser cancels one date of a session', async ({ player, open }) => {

@@ -1,5 +1,6 @@
-import { bubble, button, write } from './support/chat.js';
+import { bubble, write } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
+import { button, tab } from './support/locators.js';
 
 test('a refused message stays in place, and Retry sends it once', async ({ player, open }) => {
   const [ann, ben] = [await player(), await player({ name: 'Ben' })];
@@ -16,7 +17,7 @@ test('a refused message stays in place, and Retry sends it once', async ({ playe
   });
   await page.goto(`/messages/${ben.id}`);
   await write(page, 'Tonight?');
-  await page.getByRole('button', { name: /^Retry/ }).click();
+  await button(page, /^Retry/).click();
   await expect(bubble(page, /Tonight.*Sent$/)).toHaveCount(1);
   expect((await ben.get('/conversations')).unread).toBe(1);
 });
@@ -30,5 +31,5 @@ test('a screen that crashes offers a way back', async ({ player, open }) => {
   );
   await page.goto(`/e/${event.id}`);
   await button(page, 'Start again').click();
-  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+  await expect(tab(page, 'Map')).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import { DAY_MS, EARTH_RADIUS_KM, HOUR_MS } from '@local-chess/domain';
 import { expect, savedForOffline, test } from './support/fixtures.js';
+import { button, tab } from './support/locators.js';
 
 const EMPTY = 'No chess near you yet – post a meetup.';
 const HAMBURG = 2911298;
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const map = (page) => page.getByRole('region', { name: 'Map of events' });
 const startingIn = (ms) => new Date(Date.now() + ms).toISOString();
 
@@ -115,7 +115,7 @@ test('a meetup posted far from the rest comes into view on returning to the map'
 
   await page.getByRole('tab', { name: 'Players' }).click();
   await host.postMeetup({ title: 'Far north', place: northOf(host.city, 35) });
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await tab(page, 'Map').click();
   await expect(button(page, /^Far north/)).toBeInViewport();
 });
 

@@ -1,12 +1,7 @@
 import { expect, test } from './support/fixtures.js';
+import { button, confirm, shown, tab } from './support/locators.js';
 
 const PARIS = 2988507;
-
-const button = (page, name) => page.getByRole('button', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-const confirm = (page, name) =>
-  page.getByRole('dialog', { name: /\?$/ }).getByRole('button', { name, exact: true }).click();
 
 async function befriend(one, other) {
   await one.post(`/friends/${other.id}`);
@@ -16,7 +11,7 @@ async function befriend(one, other) {
 /** The socket frames that a page receives, once it has reloaded and reconnected. */
 async function listenTo(page) {
   const frames = [];
-  await expect(page.getByRole('tab', { name: /^Players/ })).toBeVisible();
+  await expect(tab(page, /^Players/)).toBeVisible();
   page.on('websocket', (socket) =>
     socket.on('framereceived', ({ payload }) => frames.push(JSON.parse(payload))),
   );
@@ -33,7 +28,7 @@ test('two players find each other and become friends without a reload', async ({
   await player({ name: 'Zoe', skillLevel: 'expert' });
   const [anns, bens] = [await open(ann), await open(ben)];
 
-  await openTab(anns, /^Players/);
+  await tab(anns, /^Players/).click();
   await expect(shown(anns, 'No friends yet')).toBeVisible();
   await button(anns, 'Search players').click();
   await anns.getByRole('radio', { name: 'Expert' }).click();
@@ -43,14 +38,14 @@ test('two players find each other and become friends without a reload', async ({
   await anns.getByLabel('Search players in Berlin').fill('LUK');
   await expect(button(anns, 'Add friend: Zoe')).toBeHidden();
   await button(anns, 'Add friend: Łukasz').click();
-  await expect(button(anns, 'Request sent to Łukasz')).toBeVisible();
+  await expect(button(anns, /^Request sent to Łukasz/)).toBeVisible();
 
-  await openTab(bens, 'Players, 1 friend request');
-  await openTab(bens, /^Requests/);
+  await tab(bens, 'Players, 1 friend request').click();
+  await tab(bens, /^Requests/).click();
   await button(bens, "Accept Ann's request").click();
   await expect(shown(bens, 'No friend requests')).toBeVisible();
 
-  await button(anns, 'Friends with Łukasz').click();
+  await button(anns, /^Friends with Łukasz/).click();
   await confirm(anns, 'Unfriend');
   await expect(button(anns, 'Add friend: Łukasz')).toBeVisible();
 });
@@ -61,14 +56,14 @@ test('a request can be withdrawn, and a declined one explains the wait', async (
 }) => {
   const [ann, ben] = [await player(), await player({ name: 'Ben', cityId: PARIS })];
   const page = await open(ann, `/p/${ben.id}`);
-  await button(page, 'Add friend').click();
-  await button(page, 'Request sent').click();
+  await button(page, /^Add friend/).click();
+  await button(page, /^Request sent/).click();
   await confirm(page, 'Withdraw');
-  await button(page, 'Add friend').click();
-  await expect(button(page, 'Request sent')).toBeVisible();
+  await button(page, /^Add friend/).click();
+  await expect(button(page, /^Request sent/)).toBeVisible();
 
   await ben.post(`/friends/${ann.id}/decline`);
-  await button(page, 'Add friend').click();
+  await button(page, /^Add friend/).click();
   await expect(page.getByRole('alert')).toContainText('30 days');
 });
 
@@ -76,11 +71,11 @@ test('check 7: profile responses hold no e-mail', async ({ player, open }) => {
   const [ann, ben] = [await player(), await player({ name: 'Ben' })];
   await ann.post(`/events/${(await ben.postMeetup()).id}/rsvp`);
   const page = await open(ann);
-  await openTab(page, /^Players/);
+  await tab(page, /^Players/).click();
   const replies = [/\/users(\?|$)/, new RegExp(`/users/${ben.id}$`)].map((url) =>
     page.waitForResponse(url).then((response) => response.text()),
   );
-  await openTab(page, 'Find');
+  await tab(page, 'Find').click();
   await shown(page, /^Ben$/).click();
   await expect(button(page, /Blitz at the café/).last()).toBeVisible();
 
@@ -115,7 +110,7 @@ test("check 10: a blocked player cannot open the blocker's profile", async ({ pl
   const [ann, ben] = [await player(), await player({ name: 'Ben' })];
   await befriend(ann, ben);
   const anns = await open(ann, `/p/${ben.id}`);
-  await expect(button(anns, 'Friends with Ben')).toBeVisible();
+  await expect(button(anns, /^Friends with Ben/)).toBeVisible();
 
   const bens = await open(ben, `/p/${ann.id}`);
   await button(bens, 'More actions').click();
@@ -127,13 +122,13 @@ test("check 10: a blocked player cannot open the blocker's profile", async ({ pl
   await anns.reload();
   await expect(shown(anns, 'This player is not available')).toBeVisible();
 
-  await openTab(bens, 'Profile');
+  await tab(bens, 'Profile').click();
   await button(bens, 'Settings').click();
-  await button(bens, 'Blocked players').click();
+  await button(bens, /^Blocked players/).click();
   await button(bens, 'Unblock Ann').click();
   await confirm(bens, 'Unblock');
   await expect(shown(bens, 'Nobody is blocked')).toBeVisible();
-  await expect(button(anns, 'Add friend')).toBeVisible();
+  await expect(button(anns, /^Add friend/)).toBeVisible();
 });
 
 test('a report needs a reason, survives a failed send and can block too', async ({
@@ -154,7 +149,7 @@ test('a report needs a reason, survives a failed send and can block too', async 
   await button(page, 'Send report').click();
   await button(page, 'Try again').click();
   await expect(shown(page, 'Report sent and player blocked')).toBeVisible();
-  await expect(page.getByRole('tab', { name: /^Players/ })).toBeVisible();
+  await expect(tab(page, /^Players/)).toBeVisible();
   expect((await ann.get('/blocks')).players).toMatchObject([{ id: ben.id }]);
 });
 
@@ -187,7 +182,7 @@ test('a player edits their profile, copies its link and hides their RSVPs', asyn
 }) => {
   const ann = await player();
   const page = await open(ann, '/', { permissions: ['clipboard-read', 'clipboard-write'] });
-  await openTab(page, 'Profile');
+  await tab(page, 'Profile').click();
   await button(page, 'Edit profile').click();
   await page.getByLabel('Display name').fill('A');
   await button(page, 'Save').click();

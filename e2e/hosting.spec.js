@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@local-chess/domain';
 import { expect, test } from './support/fixtures.js';
+import { button, field, shown, tab } from './support/locators.js';
 
 const NEW_YORK = 5128581;
 
@@ -8,15 +9,12 @@ const clockIn = (timeZone, instant) =>
 const inDays = (days, time) =>
   `${clockIn('Europe/Berlin', Date.now() + days * DAY_MS).slice(0, 10)}T${time}`;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByLabel(name, { exact: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const hosted = async (host) => (await host.get('/me/events?list=hosting')).events;
 const openedEvent = (page) => expect(page).toHaveURL(/\/e\/[\da-f-]+$/);
 
 async function fillIn(page, { title = 'Evening blitz', coordinates = '52.5145, 13.3501' } = {}) {
   await field(page, 'Title').fill(title);
-  await page.getByRole('tab', { name: 'Drop a pin' }).click();
+  await tab(page, 'Drop a pin').click();
   await field(page, 'Coordinates').fill(coordinates);
   await field(page, 'Venue name').fill('Café Rochade');
 }
@@ -35,9 +33,9 @@ test('check 2: a meetup posted two hours ahead is live on the map and under this
   await expect(shown(page, /^Live$/)).toBeVisible();
 
   await button(page, 'Back').click();
-  const pin = page.getByRole('button', { name: /^Evening blitz, Café Rochade/ });
+  const pin = button(page, /^Evening blitz, Café Rochade/);
   await expect(pin).toBeVisible();
-  await page.getByRole('button', { name: /^This week/ }).click();
+  await button(page, /^This week/).click();
   await expect(pin).toBeVisible();
   expect(await hosted(ann)).toMatchObject([
     { state: 'live', goingCount: 0, place: { lat: 52.5145, lng: 13.350111 } },
@@ -50,7 +48,7 @@ test('a phone in Chicago posts on the clock of a New York venue', async ({ playe
   const start = inDays(6, '18:00');
   await field(page, 'Title').fill('Rapid in the park');
   await field(page, 'Search for a venue').fill('washington square');
-  await page.getByRole('button', { name: /Washington Square/ }).click();
+  await button(page, /Washington Square/).click();
   await expect(shown(page, /local time in New York/)).toBeVisible();
   await field(page, 'Start').fill(start);
   await button(page, 'Post meetup').click();

@@ -3,17 +3,13 @@ import { DAY_MS, HOUR_MS } from '@local-chess/domain';
 import ICAL from 'ical.js';
 import { startSmtp } from '../server/src/testing/smtp.js';
 import { expect, savedForOffline, test } from './support/fixtures.js';
+import { button, card, field, shownExactly, tab, toggle } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const toggle = (page, name) => page.getByRole('switch', { name });
-const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
 const attendees = (page) => page.getByRole('list', { name: 'Who’s going' });
-const field = (page, name) => page.getByLabel(name, { exact: true });
-const card = (page, name) => page.getByRole('article', { name });
 const players = (player, ...names) => Promise.all(names.map((name) => player({ name })));
 
 async function pinVenue(page, name, coordinates) {
-  await page.getByRole('tab', { name: 'Drop a pin' }).click();
+  await tab(page, 'Drop a pin').click();
   await field(page, 'Coordinates').fill(coordinates);
   await field(page, 'Venue name').fill(name);
 }
@@ -39,14 +35,14 @@ test('check 4: the last seat fills a meetup, and a cancellation reopens it', asy
 
   const second = await open(ben, `/e/${id}`);
   await rsvp(second);
-  await expect(text(second, 'Full')).toBeVisible();
+  await expect(shownExactly(second, 'Full')).toBeVisible();
 
   const third = await open(cleo, `/e/${id}`);
   await expect(button(third, 'RSVP')).toBeDisabled();
-  await expect(text(third, 'This event is full.')).toBeVisible();
+  await expect(shownExactly(third, 'This event is full.')).toBeVisible();
 
   await cancelRsvp(second);
-  await expect(text(third, 'Live')).toBeVisible();
+  await expect(shownExactly(third, 'Live')).toBeVisible();
   await expect(button(third, 'RSVP')).toBeEnabled();
 });
 
@@ -62,13 +58,13 @@ test('a host and three players see a meetup fill, move and be cancelled without 
   await pinVenue(hana, 'Café Rochade', '52.5145, 13.3501');
   await field(hana, 'Capacity').fill('2');
   await button(hana, 'Post meetup').click();
-  await expect(text(hana, '0/2 going')).toBeVisible();
+  await expect(shownExactly(hana, '0/2 going')).toBeVisible();
   const id = hana.url().split('/').at(-1);
   const pages = [hana];
   for (const guest of guests) pages.push(await open(guest, `/e/${id}`));
   const [, ann, ben, cleo] = pages;
   const everyoneSees = (words) =>
-    Promise.all(pages.map((page) => expect(text(page, words)).toBeVisible()));
+    Promise.all(pages.map((page) => expect(shownExactly(page, words)).toBeVisible()));
 
   await rsvp(ann);
   await rsvp(ben);
@@ -87,8 +83,8 @@ test('a host and three players see a meetup fill, move and be cancelled without 
   await button(hana, 'Save changes').click();
   await button(hana, 'Change it').click();
   await everyoneSees('Chess Pavilion');
-  await expect(text(ann, 'The time or place has changed')).toBeVisible();
-  await expect(text(ben, 'The time or place has changed')).toBeHidden();
+  await expect(shownExactly(ann, 'The time or place has changed')).toBeVisible();
+  await expect(shownExactly(ben, 'The time or place has changed')).toBeHidden();
 
   await button(hana, 'Cancel event').click();
   await field(hana, 'Reason (optional)').fill('The pavilion is flooded.');
@@ -106,15 +102,15 @@ test('the boards line follows who brings a set, and a note reaches only the host
   await ben.post(`/events/${id}/rsvp`);
   const page = await open(ann, `/e/${id}`);
   await rsvp(page);
-  await expect(text(page, '2 going, 0 sets: one more needed')).toBeVisible();
+  await expect(shownExactly(page, '2 going, 0 sets: one more needed')).toBeVisible();
 
   await expect(toggle(page, 'E-mail me')).toBeHidden();
   await toggle(page, 'I’ll bring a set').click();
   await toggle(page, 'I’ll bring a clock').click();
-  await expect(text(page, '2 going, 1 set: enough for everyone')).toBeVisible();
-  await expect(text(page, '1 clock')).toBeVisible();
+  await expect(shownExactly(page, '2 going, 1 set: enough for everyone')).toBeVisible();
+  await expect(shownExactly(page, '1 clock')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Note to the host' }).click();
+  await button(page, /^Note to the host/).click();
   const note = page.getByRole('textbox', { name: 'Your note' });
   await note.fill('x'.repeat(201));
   await button(page, 'Save note').click();
@@ -146,7 +142,7 @@ test('an event can be added to a calendar and shared as a link', async ({ player
   // Desktop Chrome has a share sheet on some systems, which a test cannot close.
   await page.evaluate(() => delete Navigator.prototype.share);
   await button(page, 'Share').click();
-  await expect(text(page, 'Link copied')).toBeVisible();
+  await expect(shownExactly(page, 'Link copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
 });
 
@@ -159,9 +155,9 @@ test('an RSVP that fails is undone, with the reason', async ({ player, open }) =
   );
 
   await button(page, 'RSVP').click();
-  await expect(text(page, 'Too late.')).toBeVisible();
+  await expect(shownExactly(page, 'Too late.')).toBeVisible();
   await expect(button(page, 'RSVP')).toBeEnabled();
-  await expect(text(page, '0/8 going')).toBeVisible();
+  await expect(shownExactly(page, '0/8 going')).toBeVisible();
 });
 
 test('an RSVP that overlaps another is warned of, on the card and on the event', async ({
@@ -191,7 +187,7 @@ test('My events marks changes as they happen and can be read offline', async ({ 
   for (const { id } of [moved, cancelled]) await ann.post(`/events/${id}/rsvp`);
 
   const page = await open(ann);
-  await expect(page.getByRole('button', { name: /^Next.*Bullet brunch/ })).toBeVisible();
+  await expect(button(page, /^Next.*Bullet brunch/)).toBeVisible();
   await button(page, 'My events').first().click();
   await host.patch(`/events/${moved.id}`, { startAt: inDays(3) });
   await host.post(`/events/${cancelled.id}/cancel`, {});
@@ -214,7 +210,7 @@ test('My events marks changes as they happen and can be read offline', async ({ 
 
 test('a wrong link says that the event is not available', async ({ player, open }) => {
   const page = await open(await player(), '/e/not-an-event');
-  await expect(text(page, 'No longer available')).toBeVisible();
+  await expect(shownExactly(page, 'No longer available')).toBeVisible();
 });
 
 test('once an event has ended, those who went can add each other', async ({ player, open }) => {
@@ -225,7 +221,7 @@ test('once an event has ended, those who went can add each other', async ({ play
 
   await page.clock.setSystemTime(Date.now() + 5 * HOUR_MS);
   await page.reload();
-  await expect(text(page, 'This event has ended.')).toBeVisible();
+  await expect(shownExactly(page, 'This event has ended.')).toBeVisible();
   await button(page, 'Add friend: Ben').click();
   await expect.poll(async () => (await ben.get('/friends')).incoming).toHaveLength(1);
   await expect(button(page, 'Add friend: Ben')).toBeHidden();

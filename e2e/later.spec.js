@@ -1,7 +1,6 @@
 import { HOUR_MS } from '@local-chess/domain';
 import { expect, test } from './support/fixtures.js';
-
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+import { button, shown } from './support/locators.js';
 
 test('a running meetup is listed as on now, and afterwards its players are suggested', async ({
   player,
@@ -21,7 +20,7 @@ test('a running meetup is listed as on now, and afterwards its players are sugge
   await server.skipAhead(5 * HOUR_MS);
   await page.reload();
   await page.getByRole('tab', { name: 'Players' }).click();
-  await expect(shown(page, "People you've played with")).toBeVisible();
-  await page.getByRole('button', { name: 'Add friend: Hana' }).click();
-  await expect(shown(page, /^Sent$/)).toBeVisible();
+  await expect(shown(page, "People you've played with").first()).toBeVisible();
+  await button(page, 'Add friend: Hana').click();
+  await expect(shown(page, /^Sent$/).first()).toBeVisible();
 });

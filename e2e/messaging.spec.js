@@ -1,5 +1,6 @@
-import { bubble, button, composer, say, setHidden, transcript, write } from './support/chat.js';
+import { bubble, composer, say, setHidden, transcript, write } from './support/chat.js';
 import { expect, savedForOffline, test as base } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
 const PARIS = 2988507;
 const AFTER_RECONNECT = { timeout: 30_000 };
@@ -28,7 +29,7 @@ test('check 10: after B blocks A, A can neither open the profile nor send a mess
 
   const benPage = await open(ben, '/messages');
   await expect(benPage.getByLabel('Messages, 1 unread')).toBeVisible();
-  await benPage.getByRole('button', { name: /^Ann, 1 unread/ }).click();
+  await button(benPage, /^Ann, 1 unread/).click();
   await expect(benPage.getByText('New messages')).toBeVisible();
   await expect(button(benPage, 'Reply')).toBeVisible();
   await button(benPage, 'Block').click();
@@ -45,7 +46,7 @@ test('check 10: after B blocks A, A can neither open the profile nor send a mess
 
   // The thread stays, so that Ben can still report from it.
   await bubble(benPage, /Fancy a game/).click();
-  await benPage.getByRole('button', { name: 'Report message' }).click();
+  await button(benPage, 'Report message').click();
   await benPage.getByRole('radio', { name: 'Spam or a scam' }).click();
   await button(benPage, 'Send report').click();
   await expect(benPage.getByText('Report sent')).toBeVisible();
@@ -160,15 +161,15 @@ test('older pages load, and the limit says when to send again', async ({
 test('a meetup sent in a message can be joined from the thread', async ({ ann, ben, open }) => {
   const meetup = await ann.postMeetup({ title: 'Park rapid' });
   const annPage = await open(ann, `/e/${meetup.id}`);
-  await annPage.getByRole('button', { name: 'Send in a message' }).click();
-  await annPage.getByRole('button', { name: /Ben/ }).click();
+  await button(annPage, 'Send in a message').click();
+  await button(annPage, /Ben/).click();
   await button(annPage, 'Send').click();
   await expect(bubble(annPage, /Sent$/)).toBeVisible();
 
   const benPage = await open(ben, `/e/${meetup.id}`);
   await button(benPage, 'Message host').click();
   const card = benPage.getByTestId('transcript').getByRole('article', { name: 'Park rapid' });
-  await card.getByRole('button', { name: /RSVP/ }).click();
+  await button(card, /RSVP/).click();
   await expect.poll(async () => (await ben.get(`/events/${meetup.id}`)).isGoing).toBe(true);
 });
 
@@ -177,7 +178,7 @@ test('where writing is not allowed, the app says why first', async ({ ann, ben, 
   const visitorPage = await open(await player({ name: 'Zoé', cityId: PARIS }), `/e/${meetup.id}`);
   await expect(visitorPage.getByText('players in your own city')).toBeVisible();
   await expect(button(visitorPage, 'Message host')).toBeDisabled();
-  await expect(visitorPage.getByRole('button', { name: /^Add/ }).first()).toBeEnabled();
+  await expect(button(visitorPage, /^Add/).first()).toBeEnabled();
 
   const annPage = await open(ann, '/settings/privacy');
   await annPage.getByRole('radio', { name: /Friends only/ }).click();
@@ -200,15 +201,15 @@ test('a thread is found by name, opens at its first unread message, and can be m
   await expect(page.getByText('Cem')).toBeVisible();
   await page.getByRole('textbox', { name: 'Search conversations' }).fill('ANN');
   await expect(page.getByText('Cem')).toBeHidden();
-  await page.getByRole('button', { name: /^Ann, 28 unread/ }).click();
+  await button(page, /^Ann, 28 unread/).click();
   await expect(page.getByText('New messages')).toBeInViewport();
 
   await bubble(page, /: m2,/).click();
-  await page.getByRole('button', { name: 'Copy text' }).click();
+  await button(page, 'Copy text').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('m2');
 
   await button(page, 'Conversation options').click();
-  await page.getByRole('button', { name: /^Mute/ }).click();
+  await button(page, /^Mute/).click();
   await button(page, 'Back').click();
-  await expect(page.getByRole('button', { name: /^Ann, Muted/ })).toBeVisible();
+  await expect(button(page, /^Ann, Muted/)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { STAND_IN_CODE } from '@local-chess/domain';
 import { startFakeProviders } from '../server/src/testing/fakeProviders.js';
 import { openSocket } from '../server/src/testing/socket.js';
 import { test as base, expect } from './support/fixtures.js';
+import { button, shown } from './support/locators.js';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies.
@@ -15,9 +16,6 @@ const test = base.extend({
   serverOptions: ({ providers }, use) =>
     use({ env: { ...providers.settings, CONTACT_EMAIL: 'help@example.org' } }),
 });
-
-const button = (page, name) => page.getByRole('button', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('check 6: a private Lichess link is hidden from others', async ({
   player,
@@ -40,7 +38,7 @@ test('check 6: a private Lichess link is hidden from others', async ({
   await expect(privacy).toBeChecked();
 
   await visitor.reload();
-  await expect(button(visitor, 'Add friend')).toBeVisible();
+  await expect(button(visitor, /^Add friend/)).toBeVisible();
   await expect(visitor.getByText(/Lichess|Rook42|1745/)).toHaveCount(0);
   await expect(page.getByText('Blitz 1745')).toBeVisible();
 });
@@ -73,11 +71,11 @@ test('unknown, provisional, self-declared and removed ratings', async ({ player,
 test('Settings offers my data and only the links that are set', async ({ player, open }) => {
   const ann = await player();
   const page = await open(ann, '/settings');
-  await expect(button(page, 'help@example.org')).toBeVisible();
-  await expect(button(page, 'Terms of use')).toHaveCount(0);
+  await expect(button(page, /help@example.org/)).toBeVisible();
+  await expect(button(page, /Terms of use/)).toHaveCount(0);
 
   const download = page.waitForEvent('download');
-  await button(page, 'Download my data').click();
+  await button(page, /^Download my data/).click();
   const data = JSON.parse(await readFile(await (await download).path(), 'utf8'));
   expect(data.account.email).toBe(ann.email);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { STAND_IN_CODE } from '@local-chess/domain';
 import { openSocket } from '../../server/src/testing/socket.js';
+import { button } from './locators.js';
 
 /** Sends texts over a socket of the sender's own, and gives the server's answer to the last. */
 export async function say(server, sender, recipient, ...texts) {
@@ -24,8 +25,6 @@ export async function say(server, sender, recipient, ...texts) {
 }
 
 export const composer = (page) => page.getByRole('textbox', { name: 'Your message' });
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 export const bubble = (page, name) => page.getByTestId('transcript').getByRole('button', { name });
 
