@@ -2,7 +2,16 @@ import { useColorScheme } from 'react-native';
 import { darkColors, lightColors } from './palettes';
 import { shadows } from './tokens';
 
-export { COLUMN_WIDTH, fonts, radius, space, TOUCH_TARGET, typography } from './tokens';
+export { scalable, useTextScale } from './textScale';
+export {
+  COLUMN_WIDTH,
+  fonts,
+  MAX_TEXT_SCALE,
+  radius,
+  space,
+  TOUCH_TARGET,
+  typography,
+} from './tokens';
 export { toneColor, tonePair } from './tones';
 export { useAppFonts } from './useAppFonts';
 

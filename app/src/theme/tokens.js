@@ -4,6 +4,9 @@ export const radius = { field: 8, card: 12, chip: 16, pill: 20, sheet: 20, butto
 
 export const TOUCH_TARGET = 44;
 
+/** Text follows the player's chosen size up to this multiple. */
+export const MAX_TEXT_SCALE = 2;
+
 /** On a wide screen the app is one column of this width. */
 export const COLUMN_WIDTH = 560;
 

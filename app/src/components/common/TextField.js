@@ -2,7 +2,7 @@ import { textLength } from '@local-chess/domain';
 import { useId, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { commonWords } from '../../constants/commonWords';
-import { fonts, radius, space, useTheme } from '../../theme';
+import { fonts, MAX_TEXT_SCALE, radius, scalable, space, useTheme } from '../../theme';
 import AppText from './AppText';
 import FieldNote from './FieldNote';
 import Icon from './Icon';
@@ -66,7 +66,7 @@ export default function TextField({
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={colors.muted}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -105,8 +105,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 48,
     paddingHorizontal: space.md,
-    fontFamily: fonts.regular,
-    fontSize: 16,
+    ...scalable({ fontFamily: fonts.regular, fontSize: 16 }),
     // The box around the input draws the focus ring.
     outlineStyle: 'solid',
     outlineWidth: 0,
