@@ -66,4 +66,7 @@ dataCommand('import-places <file>')
   .option('--stand-in', 'for data that is served with --stand-in')
   .action(action('importPlaces', 'importPlaces', (file) => `Cannot import ${file}`));
 
+// The database holds addresses and the signing secret, and its folder may be open to other users.
+process.umask(0o077);
+
 await program.parseAsync();
