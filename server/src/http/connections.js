@@ -13,7 +13,11 @@ export const SERVER_OPTIONS = {
     headersTimeout: REQUEST_LIMITS.headersMs,
     connectionsCheckingInterval: CHECK_MS,
   },
-  frameworkErrors: sendFailure,
+  frameworkErrors(error, request, reply) {
+    // No hook runs for an unreadable address, and Node no longer watches a connection that asked to upgrade.
+    if (request.raw.upgrade) reply.raw.on('finish', () => request.raw.socket.destroy());
+    sendFailure(error, request, reply);
+  },
   clientErrorHandler: sendParserFailure,
   // Fastify's own 503 has another shape, so `load` gives this one.
   return503OnClosing: false,

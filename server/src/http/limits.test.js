@@ -57,6 +57,8 @@ test('what Node itself refuses has the one error shape too', async (t) => {
   const largeHeader = `Cookie: ${'x'.repeat(REQUEST_LIMITS.headerBytes)}`;
   assert.deepEqual(await send(requestHead('GET /health', largeHeader)), [431, 'too_large']);
   assert.deepEqual(await send('Good evening\r\n\r\n'), [400, 'invalid']);
+  const upgrade = requestHead('GET /%E0', 'Connection: Upgrade', 'Upgrade: websocket');
+  assert.deepEqual(await send(upgrade), [400, 'invalid']);
   const promised = ['Content-Type: application/json', 'Content-Length: 1000000000'];
   assert.deepEqual(await send(requestHead('POST /auth/code', ...promised)), [413, 'too_large']);
 
@@ -152,6 +154,14 @@ test('a socket that sends too much is told so and closed, and the log stays quie
   borrowed.send({ type: 'auth', token: ben.accessToken });
   assert.equal(await borrowed.closed, SOCKET_CLOSE.tooMany);
   assert.equal(log.mock.callCount(), 0);
+});
+
+test('a socket that does not read what it is sent is closed', async (t) => {
+  const ann = await (await startWorld(t)).player();
+  const socket = await ann.connect();
+  lower(t, SOCKET_LIMITS, 'unsentBytes', -1);
+  await settle(socket);
+  assert.equal(await socket.closed, SOCKET_CLOSE.tooSlow);
 });
 
 test('sockets that never sign in give way to a player, and are closed in time', async (t) => {
