@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { onSignOut } from '../services/deviceStore';
 
-export const NO_FILTERS = {
+const NO_FILTERS = {
   skill: null,
   timeControl: [],
   type: [],

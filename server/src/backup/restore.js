@@ -1,4 +1,4 @@
-import { bulkLoad } from '../db/bulkLoad.js';
+import { bulkLoad, expectBulkLoad } from '../db/bulkLoad.js';
 import { connect, placeOfData } from '../db/index.js';
 import { createAt, migrate, refuseNewer, tablesAt } from '../db/schema.js';
 import { readBackupFile } from './file.js';
@@ -43,6 +43,7 @@ export async function restore(config, file) {
   const { db, close } = await connect(config);
   try {
     await refuseUnlessEmpty(db, config);
+    await expectBulkLoad(db, config);
     const count = await createAt(db, schema, (tx) => load(tx, config, file, tables));
     await migrate(db);
     return { count, takenAt };

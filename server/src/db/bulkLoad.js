@@ -13,6 +13,15 @@ export async function plainIndexes(executor, config) {
 }
 
 /**
+ * For an empty database, before its transaction begins. SQLite's write-ahead log would take every
+ * page twice, and slows as it grows; a rollback journal skips new pages and is as safe. The next
+ * connection switches back.
+ */
+export async function expectBulkLoad(db, config) {
+  if (!isPostgres(config)) await sql`pragma journal_mode = delete`.execute(db);
+}
+
+/**
  * Runs `fill(insert)`, where `insert(table, columns, rows)` takes each row as an array. Indexes are
  * built afterwards, by one sort each, instead of by a scattered write for every row.
  */
