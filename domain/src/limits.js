@@ -39,6 +39,7 @@ export const EVENT_LIMITS = {
 export const MAX_SERIES_WEEKS = 8;
 export const SESSION_DAYS_AHEAD = 28;
 export const MAX_SESSION_RULES = 21;
+export const MAX_OPENING_SPANS = 21;
 export const MAX_INVITES_AT_ONCE = 50;
 export const FRIEND_RETRY_DAYS = 30;
 export const PAGE_SIZE = { default: 50, max: 200 };

@@ -18,6 +18,7 @@ export const VERIFICATIONS = {
 export const clubWords = {
   title: 'Club',
   nearby: 'Clubs',
+  nearbyFailed: 'The clubs near you could not be loaded.',
   showAll: (count) => `Show all ${count} clubs`,
   openClub: 'About the club',
   openClubHint: 'Hours, contact and other dates',
@@ -71,7 +72,9 @@ export const clubFormWords = {
   hoursHint: 'Use the 24-hour clock. A club may close after midnight.',
   opens: 'Opens',
   closes: 'Closes',
-  ofDay: (day, label) => `${day} ${label.toLowerCase()}`,
+  ofDay: (day, label, index) => `${day} ${label.toLowerCase()}${index ? ` (${index + 1})` : ''}`,
+  addHours: (day) => `More hours on ${day}`,
+  removeHours: 'Remove hours',
   session: (index) => `Session ${index + 1}`,
   sessionsHint: 'Each repeats weekly, and players can RSVP four weeks ahead.',
   weekday: 'Weekday',

@@ -38,16 +38,18 @@ export const useMyClubs = () =>
 
 /** The verified clubs within reach that pass the chips, and `eventPins` with a pin for each. */
 export function useNearbyClubs({ isDevice, lat, lng }, filters, eventPins) {
-  const { data } = useQuery({
+  const query = useQuery({
     queryKey: ['events', 'clubs', { lat, lng }],
     queryFn: () => fetchNearbyClubs({ lat, lng }),
     meta: { persist: !isDevice },
   });
-  return useMemo(() => {
+  const { data } = query;
+  const listing = useMemo(() => {
     const all = data ?? [];
     const clubs = clubsWithDates(clubsPassing(all, filters), eventPins, filters);
     return { clubs, pins: withClubPins(eventPins, clubs), clubTotal: all.length };
   }, [data, filters, eventPins]);
+  return { ...listing, query };
 }
 
 /** Saves the club with this id, or submits a new one. */

@@ -5,6 +5,8 @@ import { placeOf, placeProblems } from './meetupSchema';
 
 const USUAL_HOURS = { open: '18:00', close: '22:00' };
 
+export const BLANK_HOURS = { open: '', close: '' };
+
 export const BLANK_SESSION = {
   weekday: WEEKDAYS[0].value,
   startTime: '19:00',
@@ -22,9 +24,10 @@ export const valuesOfClub = (club) => ({
   placeName: '',
   address: '',
   days: WEEKDAYS.map(({ value }) => {
-    const span = club?.hours.find(({ weekday }) => weekday === value);
-    const { open, close } = span ?? USUAL_HOURS;
-    return { isOpen: Boolean(span), open, close };
+    const spans = (club?.hours ?? [])
+      .filter(({ weekday }) => weekday === value)
+      .map(({ open, close }) => ({ open, close }));
+    return { isOpen: spans.length > 0, spans: spans.length > 0 ? spans : [{ ...USUAL_HOURS }] };
   }),
   contactPhone: club?.contactPhone ?? '',
   contactWebsite: club?.contactWebsite ?? '',
@@ -49,8 +52,13 @@ export const clubFieldsOf = (values) => ({
   name: values.name.trim(),
   place: placeOf(values),
   hours: WEEKDAYS.flatMap(({ value: weekday }, index) => {
-    const { isOpen, open, close } = values.days[index];
-    return isOpen ? [{ weekday, open: clockTimeOf(open), close: clockTimeOf(close) }] : [];
+    const { isOpen, spans } = values.days[index];
+    if (!isOpen) return [];
+    return spans.map(({ open, close }) => ({
+      weekday,
+      open: clockTimeOf(open),
+      close: clockTimeOf(close),
+    }));
   }),
   contactPhone: values.contactPhone.trim() || null,
   contactWebsite: websiteOf(values.contactWebsite.trim()) || null,
@@ -65,8 +73,10 @@ export const clubFieldsOf = (values) => ({
 
 function formPathOf(path, { hours }) {
   const [name, index, part] = path;
-  if (name !== 'hours') return path;
-  return ['days', WEEKDAYS.findIndex(({ value }) => value === hours[index].weekday), part];
+  if (name !== 'hours' || index === undefined) return path;
+  const { weekday } = hours[index];
+  const day = WEEKDAYS.findIndex(({ value }) => value === weekday);
+  return ['days', day, 'spans', index - hours.findIndex((span) => span.weekday === weekday), part];
 }
 
 const clubWithoutPlace = newClub.omit({ place: true });

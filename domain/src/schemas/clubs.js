@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { EVENT_LIMITS, LENGTHS, MAX_SESSION_RULES } from '../limits.js';
+import { EVENT_LIMITS, LENGTHS, MAX_OPENING_SPANS, MAX_SESSION_RULES } from '../limits.js';
 import { id, line, newPlace, paragraph, timeControl, wholeNumber } from './fields.js';
 
 const BAD_TIME = 'Use a time such as 19:00.';
@@ -30,7 +30,9 @@ export const newClub = z.object({
   name: line(LENGTHS.title),
   place: newPlace,
   // A closing time before the opening time means past midnight.
-  hours: z.array(z.object({ weekday, open: clockTime, close: clockTime })).max(21),
+  hours: z
+    .array(z.object({ weekday, open: clockTime, close: clockTime }))
+    .max(MAX_OPENING_SPANS, `Use at most ${MAX_OPENING_SPANS} spans of hours a week.`),
   contactPhone: contact(
     z.string().regex(/^\+?[\d ()./-]{5,25}$/, 'Use digits, like +49 30 123456.'),
   ),

@@ -71,7 +71,7 @@ export default function ClubForm({ club }) {
         />
       </Card>
       <WhereSection form={form} />
-      <HoursFields control={control} />
+      <HoursFields control={control} error={formState.errors.hours?.message} />
       <Section icon="information-circle-outline" title={clubWords.contact}>
         <FieldNote hint={words.contactHint} />
         <FormField control={control} name="contactPhone" label={words.phone} inputMode="tel" />
