@@ -68,6 +68,7 @@ export const eventDetail = eventInFull.extend({
   overlaps: z.array(z.object({ id: z.string(), title: z.string() })),
   series: z
     .object({
+      nextId: z.string().nullable().describe('The next date that is still on'),
       laterCount: z.int(),
       laterGoingCount: z.int(),
       lastStartAt: isoInstant,

@@ -1,26 +1,23 @@
 import DataLoader from 'dataloader';
+import PQueue from 'p-queue';
 
 const MAX_BATCH = 200;
 
+/** With two, the database writes one batch while the server prepares the next. */
+export const WRITE_LANES = 2;
+
 /**
- * Turns `run(items) -> results` into a function of one item. Calls that arrive while a batch is
- * running form the next, in order, so under load many requests share a query or a commit.
- * A result that is an Error rejects only its own call.
+ * Turns `run(items) -> results` into a function of one item. Calls that arrive while `lanes`
+ * batches are running form the next, in order, so under load many requests share a query or a
+ * commit. A result that is an Error rejects only its own call.
  */
-export function batched(run) {
-  let running = Promise.resolve();
-  const loader = new DataLoader(
-    (items) => {
-      const results = running.then(() => run(items));
-      running = results.catch(() => {});
-      return results;
-    },
-    {
-      cache: false,
-      maxBatchSize: MAX_BATCH,
-      batchScheduleFn: (dispatch) => running.then(() => setImmediate(dispatch)),
-    },
-  );
+export function batched(run, lanes = 1) {
+  const queue = new PQueue({ concurrency: lanes });
+  const loader = new DataLoader((items) => queue.add(() => run(items)), {
+    cache: false,
+    maxBatchSize: MAX_BATCH,
+    batchScheduleFn: (dispatch) => queue.add(() => void setImmediate(dispatch)),
+  });
   return (item) => loader.load(item);
 }
 

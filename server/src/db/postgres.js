@@ -1,7 +1,13 @@
 import pg from 'pg';
 import { PreparingClient, queryBuilderOn } from './postgresDialect.js';
+import { named } from './statements.js';
 
 const CHANNEL = 'local_chess';
+// A control character, so JSON never holds it.
+const SEPARATOR = '\x1e';
+const NOTIFY = named(
+  `select pg_notify('${CHANNEL}', piece) from unnest(string_to_array($1, '${SEPARATOR}')) piece`,
+);
 const DEADLOCK = '40P01';
 const RELISTEN_MS = 500;
 
@@ -21,9 +27,7 @@ function announce(client, announced) {
     .join('\n')
     .match(PIECE)
     .map((piece, index, all) => `${all.length - 1 - index} ${piece}`);
-  return client.query(`select pg_notify('${CHANNEL}', piece) from unnest($1::text[]) piece`, [
-    pieces,
-  ]);
+  return client.query(NOTIFY, [pieces.join(SEPARATOR)]);
 }
 
 /**

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { startWorld } from '../testing/world.js';
+import { prepared } from './statements.js';
 
 const skip = !process.env.TEST_DATABASE_URL;
 const note = (tx, name) => tx.insertInto('meta').values({ name, value: '' }).execute();
@@ -27,7 +28,10 @@ test(
 
 test('a prepared statement recovers after its table gains a column', { skip }, async (t) => {
   const { db } = (await startWorld(t)).services;
-  const read = () => db.selectFrom('meta').selectAll().where('name', '=', 'mode').execute();
+  const select = prepared((tx, names) =>
+    tx.selectFrom('meta').selectAll().where('name', 'in', names),
+  );
+  const read = () => select(db, ['mode']);
   await read();
   await sql`alter table meta add column extra text`.execute(db);
   await read().catch(() => {});

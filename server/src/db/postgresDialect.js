@@ -1,19 +1,30 @@
 import { Kysely, PostgresDialect, PostgresQueryCompiler } from 'kysely';
 import pg from 'pg';
 import { corkForThisTurn } from '../cork.js';
-import { RowSet, listAfterIn } from './statements.js';
+import { RowSet, slotAfterIn, statementNames } from './statements.js';
 
-const MAX_NAMED = 500;
-const MAX_NAMED_PARAMETERS = 30;
 const STALE_STATEMENT = '0A000';
 
+/** JSON without escapes is an array literal but for its brackets, and far quicker to write. */
+function asArrayLiteral(list) {
+  const json = JSON.stringify(list);
+  return json.includes('\\') ? list : `{${json.slice(1, -1)}}`;
+}
+
 class ArrayCompiler extends PostgresQueryCompiler {
+  /** The subquery hides the length, or PostgreSQL would plan again for each short list. */
+  appendArray(slot) {
+    this.append('(select ');
+    this.appendValue(slot.map(asArrayLiteral));
+    this.append(`::${slot.type}[])::${slot.type}[]`);
+  }
+
   visitBinaryOperation(node) {
-    const list = listAfterIn(node);
+    const list = slotAfterIn(node);
     if (!list) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);
     this.append(' = any(');
-    this.appendValue(list);
+    this.appendArray(list);
     this.append(')');
   }
 
@@ -21,8 +32,7 @@ class ArrayCompiler extends PostgresQueryCompiler {
     if (!(node.value instanceof RowSet)) return super.visitValue(node);
     Object.entries(node.value.types).forEach(([column, type], index) => {
       this.append(index ? ', ' : 'select * from unnest(');
-      this.appendValue(node.value.slot.map((rows) => rows.map((row) => row[column])));
-      this.append(`::${type}[]`);
+      this.appendArray(node.value.slot.map((rows) => rows.map((row) => row[column]), type));
     });
     this.append(')');
   }
@@ -36,22 +46,12 @@ class Dialect extends PostgresDialect {
 
 export const queryBuilderOn = (pool) => new Kysely({ dialect: new Dialect({ pool }) });
 
-const names = new Map();
-
-/** Statements with long lists of values differ each time, so they are not worth a name. */
-function nameOf(text, values) {
-  const isWorthIt = values.length <= MAX_NAMED_PARAMETERS && names.size < MAX_NAMED;
-  if (isWorthIt && !names.has(text)) names.set(text, `s${names.size}`);
-  return names.get(text);
-}
-
-/** Prepares each statement once, and writes those of one turn of the event loop together. */
+/** Names the statements that are prepared, and writes the queries of one turn of the event loop together. */
 export class PreparingClient extends pg.Client {
   query(text, values) {
     const { stream } = this.connection;
     if (!stream.writableCorked) corkForThisTurn(stream);
-    if (!values?.length) return super.query(text);
-    return super.query({ name: nameOf(text, values), text, values }).catch((error) => {
+    return super.query({ name: statementNames.get(text), text, values }).catch((error) => {
       // A migration changed the columns of a prepared statement. A new connection prepares anew.
       if (error.code === STALE_STATEMENT) this.end();
       throw error;

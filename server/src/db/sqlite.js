@@ -3,7 +3,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { RowSet, Slot, listAfterIn } from './statements.js';
+import { RowSet, slotAfterIn } from './statements.js';
 
 class Compiler extends SqliteQueryCompiler {
   /** SQLite runs one transaction at a time, so the row locks that PostgreSQL needs are left out. */
@@ -12,8 +12,8 @@ class Compiler extends SqliteQueryCompiler {
   }
 
   visitBinaryOperation(node) {
-    const list = listAfterIn(node);
-    if (!(list instanceof Slot)) return super.visitBinaryOperation(node);
+    const list = slotAfterIn(node);
+    if (!list) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);
     this.append(' in (select value from json_each(');
     this.appendValue(list.map(JSON.stringify));

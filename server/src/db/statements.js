@@ -1,15 +1,18 @@
-import { OperatorNode, sql } from 'kysely';
+import { sql } from 'kysely';
 
 // A list or a set of rows is sent as one parameter, so that a statement's text does not depend on
 // its length. It can then be compiled once here, and planned once by the database.
 
 /** Stands for a value that `pick(args)` takes from a statement's arguments at each call. */
 export class Slot {
-  constructor(pick) {
+  constructor(pick, type = 'text') {
     this.pick = pick;
+    this.type = type;
   }
 
-  map = (change) => new Slot((args) => change(this.pick(args)));
+  map = (change, type) => new Slot((args) => change(this.pick(args)), type);
+  /** Names the SQL type of a list that is not text. */
+  of = (type) => new Slot(this.pick, type);
 }
 
 export class RowSet {
@@ -25,16 +28,21 @@ export const rowsOf = (slot, types) => sql.val(new RowSet(slot, types));
 export const insertRows = (db, table, slot, types) =>
   db.insertInto(table).columns(Object.keys(types)).expression(rowsOf(slot, types));
 
-/** The value on the right of `in`, when it is a list or a slot for one. */
-export function listAfterIn({ operator, rightOperand }) {
-  const isIn = OperatorNode.is(operator) && operator.operator === 'in';
-  if (isIn && rightOperand.kind === 'PrimitiveValueListNode') return rightOperand.values;
-  return isIn && rightOperand.value instanceof Slot ? rightOperand.value : null;
+/** The slot on the right of `in`, if there is one. */
+export const slotAfterIn = ({ operator, rightOperand: { value } }) =>
+  operator.operator === 'in' && value instanceof Slot ? value : null;
+
+/** The name under which PostgreSQL keeps the plan of each prepared statement, by its text. */
+export const statementNames = new Map();
+
+export function named(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return text;
 }
 
 /**
- * For the busiest queries: `build(db, ...slots)` runs once, not at each call. Returns
- * `(db, ...args) -> rows`.
+ * For busy queries by key, where one plan suits all values: `build(db, ...slots)` runs once, not at
+ * each call. Returns `(db, ...args) -> rows`.
  */
 export function prepared(build) {
   const slots = Array.from({ length: build.length - 1 }, (_, at) => new Slot((args) => args[at]));
@@ -43,7 +51,10 @@ export function prepared(build) {
   return async (db, ...args) => {
     const executor = db.getExecutor();
     const dialect = executor.adapter.constructor;
-    if (!byDialect.has(dialect)) byDialect.set(dialect, build(db, ...slots).compile());
+    if (!byDialect.has(dialect)) {
+      byDialect.set(dialect, build(db, ...slots).compile());
+      named(byDialect.get(dialect).sql);
+    }
     const query = byDialect.get(dialect);
     const parameters = query.parameters.map((one) => (one instanceof Slot ? one.pick(args) : one));
     return (await executor.executeQuery({ ...query, parameters })).rows;

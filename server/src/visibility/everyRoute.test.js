@@ -79,6 +79,8 @@ async function setScene(t) {
   );
   await world.services.jobs.runDue();
   await subject.put(`/blocks/${blocked.id}`);
+  // On PostgreSQL the block's own frames can come after its reply.
+  await socket.received('friends:changed');
 
   const eventIds = [past, hostedBefore, shared, hosted, own, session].map(({ id }) => id);
   const ids = [subject.id, host.id, club.id, ...eventIds, ...threadIds];

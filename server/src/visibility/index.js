@@ -1,5 +1,6 @@
-import { revisionCache } from '../db/revisionCache.js';
 import { sql } from 'kysely';
+import { revisionCache } from '../db/revisionCache.js';
+import { prepared } from '../db/statements.js';
 
 // Who may see whom. Lists that are paged in SQL use `isNotBlocked`; everything that is shown
 // passes through a viewer, which holds one player's friends, blocks and clubs.
@@ -50,6 +51,15 @@ async function loadCircles(executor, ids) {
   for (const { id, otherId, tie } of rows) circles.get(id).set(otherId, tie);
   return circles;
 }
+
+const blocksOf = prepared((db, ids) =>
+  db
+    .selectFrom('blocks')
+    .select(['blockerId', 'blockedId'])
+    .where((eb) => eb.or([eb('blockerId', 'in', ids), eb('blockedId', 'in', ids)])),
+);
+
+const MIRRORED = { outgoing: 'incoming', incoming: 'outgoing' };
 
 class Viewer {
   constructor(user, circle, isModerator) {
@@ -103,8 +113,8 @@ class Viewer {
   /** This viewer as another player sees them. */
   shownTo(userId) {
     const tie = this.relationship(userId);
-    const relationship = { outgoing: 'incoming', incoming: 'outgoing' }[tie] ?? tie;
-    return { ...this.asPlayer(this.user), isFriend: tie === 'friends', relationship };
+    const relationship = MIRRORED[tie] ?? tie;
+    return Object.assign(this.asPlayer(this.user), { isFriend: tie === 'friends', relationship });
   }
 }
 
@@ -125,6 +135,12 @@ export function createVisibility({ config }) {
       return new Map(
         users.map((user) => [user.id, new Viewer(user, ties.get(user.id), isModerator(user))]),
       );
+    },
+    /** Returns `(id, otherId) -> boolean`: whether one of these players and another see each other. */
+    async whoSees(executor, ids) {
+      const blocks = await blocksOf(executor, ids);
+      const pairs = new Set(blocks.map(({ blockerId, blockedId }) => blockerId + blockedId));
+      return (id, otherId) => !pairs.size || !(pairs.has(id + otherId) || pairs.has(otherId + id));
     },
     /** Must follow every change to a friendship, a block or an organiser, in the same transaction. */
     tiesChanged: (tx, userIds) =>

@@ -62,7 +62,7 @@ export function createSessions({ db, transact, bus, clock, tokens }) {
       if (user.confirmedAt === null && claim.generation === user.generation) {
         await queries.updateSession(db, claim, { confirmedAt: clock.now() });
       }
-      return { ...user, tokenExpiresAt: claim.expiresAt };
+      return { tokenExpiresAt: claim.expiresAt, ...user };
     },
 
     sessionIdOf: (accessToken) => tokens.readAccess(accessToken)?.id,

@@ -91,6 +91,7 @@ export async function threadPage(db, userId, { text, ...paging }) {
     ['lastMessageAt', 'conversationId'],
     { ...paging, direction: 'desc' },
   );
+  if (!keys.length) return [];
   return threadsWithLast(db, userId)
     .where(
       'otherId',

@@ -74,7 +74,7 @@ export default function chatRoutes(app, { chat }) {
 
 export const chatFrames = ({ chat }) => ({
   async 'message:send'(userId, frame, client) {
-    const answer = await chat.send({ ...frame, senderId: userId });
+    const answer = await chat.send({ senderId: userId, ...frame });
     if (answer) client.send(answer);
   },
   'message:read': (userId, { conversationId }) => chat.markRead(userId, conversationId),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { QUOTAS, isPushed } from '@local-chess/domain';
-import { batched, byId, distinct } from '../../db/batched.js';
+import { WRITE_LANES, batched, byId, distinct } from '../../db/batched.js';
 import { topics } from '../../realtime/bus.js';
 import { asMessage, refusalTo } from './messages.js';
 import * as queries from './queries.js';
@@ -130,5 +130,5 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
     return answers;
   }
 
-  return batched((sends) => transact((tx) => store(tx, sends)));
+  return batched((sends) => transact((tx) => store(tx, sends)), WRITE_LANES);
 }

@@ -70,9 +70,10 @@ export function createAnnouncements(parts) {
     );
   }
 
-  async function tellNeighbours(tx, card, ids) {
-    const locked = await players.lock(tx, [card.hostId, ...ids]);
-    const host = locked.get(card.hostId);
+  async function tellNeighbours(tx, card, neighbourIds) {
+    // The host stays unlocked, so that what they do next never waits for a city to be told.
+    const ids = await players.hold(tx, neighbourIds);
+    const host = await players.viewerOf(card.hostId, tx);
     const prefsOf = await notifications.prefsOf(tx, ids);
     const willing = ids.filter(
       (id) => id !== host.id && host.seesPlayer(id) && prefsOf(id).nearbyMeetup,

@@ -3,7 +3,7 @@ import { revisionCache } from '../../db/revisionCache.js';
 import { notFound } from '../../errors.js';
 import * as queries from './queries.js';
 import { rsvpsOf, seatAlertsOf } from './rsvpQueries.js';
-import { venueClock } from './venueTime.js';
+import { venueClock } from '../../venueTime.js';
 
 const publicPart = ({ id, displayName, cityName, skillLevel, whoSeesRsvps }) => ({
   id,
@@ -13,10 +13,13 @@ const publicPart = ({ id, displayName, cityName, skillLevel, whoSeesRsvps }) => 
   whoSeesRsvps,
 });
 
+const asAttendee = (user, { bringsSet, bringsClock, emailChanges, note, createdAt }) =>
+  Object.assign(publicPart(user), { bringsSet, bringsClock, emailChanges, note, createdAt });
+
 export const withAttendee = (card, user, details) => ({
   ...card,
   goingCount: card.goingCount + 1,
-  going: [...card.going, { ...publicPart(user), ...details }],
+  going: [...card.going, asAttendee(user, details)],
 });
 
 /** A card is all there is to know about an event, before any viewer's limits are applied. */
@@ -40,19 +43,22 @@ export function createCards({ db, players }) {
     const cards = byId(
       events.map((event) => {
         const place = places.get(event.placeId);
-        const lists = { going: [], removedIds: [], alertIds: [] };
         return {
-          ...event,
-          ...venueClock(event, place.timeZone),
           place,
           host: people.get(event.hostId),
-          ...lists,
+          going: [],
+          removedIds: [],
+          alertIds: [],
+          ...venueClock(event, place.timeZone),
+          ...event,
         };
       }),
     );
-    for (const { eventId, userId, state, ...details } of rsvps) {
-      if (state === 'removed') cards.get(eventId).removedIds.push(userId);
-      else cards.get(eventId).going.push({ ...people.get(userId), ...details });
+    for (const rsvp of rsvps) {
+      const [card, user] = [cards.get(rsvp.eventId), people.get(rsvp.userId)];
+      if (rsvp.state === 'removed') card.removedIds.push(rsvp.userId);
+      // An account can be deleted between the two reads.
+      else if (user) card.going.push(asAttendee(user, rsvp));
     }
     for (const { eventId, userId } of alerts) cards.get(eventId).alertIds.push(userId);
     return cards;

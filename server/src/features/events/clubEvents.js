@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, SESSION_DAYS_AHEAD, SKILL_LEVELS, cellOf } from '@local-chess/domain';
 import { asEvent } from './present.js';
 import * as queries from './queries.js';
-import { addDays, toInstant, venueClock, weekdayOf } from './venueTime.js';
+import { addDays, toInstant, venueClock, weekdayOf } from '../../venueTime.js';
 
 const HORIZON_MS = SESSION_DAYS_AHEAD * DAY_MS;
 

@@ -13,7 +13,7 @@ import { asColumns } from './joining.js';
 import { requireGoodStart, startOf } from './posting.js';
 import * as queries from './queries.js';
 import { seatOf } from './rsvpQueries.js';
-import { addDays, daysBetween, toInstant, venueClock } from './venueTime.js';
+import { addDays, daysBetween, toInstant, venueClock } from '../../venueTime.js';
 
 const orderedSkills = z.any().check(skillsInOrder);
 const planOf = (event, place) => ({ ...venueClock(event, place.timeZone), placeName: place.name });

@@ -112,3 +112,17 @@ test('the calendar file keeps its UID and the text as typed, and its sequence ri
   await ann.post(`/events/${id}/cancel`);
   assert.deepEqual(await read('uid', 'sequence', 'status'), [id, '2', 'CANCELLED']);
 });
+
+test('a change is flagged only to those who joined before it, and a date names the next', async (t) => {
+  const world = await startWorld(t);
+  const [host, ann, ben] = [await world.player(), await world.player(), await world.player()];
+  const url = `/events/${(await host.postMeetup({ startLocal: '2027-01-07T18:00', weeks: 2 })).id}`;
+  await ann.post(`${url}/rsvp`);
+  await host.patch(url, { startLocal: '2027-01-07T19:00' });
+  world.clock.advance(1000);
+  assert.equal((await ben.post(`${url}/rsvp`)).body.changedAt, null);
+
+  const { changedAt, series } = (await ann.get(url)).body;
+  assert.equal(changedAt, '2027-01-06T12:00:00.000Z');
+  assert.equal((await ann.get(`/events/${series.nextId}`)).body.startLocal, '2027-01-14T18:00');
+});

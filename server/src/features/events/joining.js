@@ -20,7 +20,8 @@ const seesOrAttends = async (viewer, event, tx) =>
   viewer.seesEvent(event) ||
   (viewer.seesPlayer(event.hostId) && rsvpQueries.seatOf(tx, event.id, viewer.id));
 
-export function createJoining({ db, transact, clock, players, notifications, announcements }) {
+export function createJoining(parts) {
+  const { db, transact, clock, visibility, players, notifications, announcements } = parts;
   const stateOf = (event) => eventState(event, clock.now());
 
   /** Runs `change(tx, viewer, event, input)` with the player and the event locked. */
@@ -90,9 +91,9 @@ export function createJoining({ db, transact, clock, players, notifications, ann
         senderId: viewer.id,
         userId,
       }));
-      const host = (await players.viewers(tx, [event.hostId])).get(event.hostId);
+      const sees = await visibility.whoSees(tx, [event.hostId]);
       const notices = (await rsvpQueries.addInvitations(tx, rows))
-        .filter(({ userId }) => host?.seesPlayer(userId) ?? true)
+        .filter(({ userId }) => sees(event.hostId, userId))
         .map(({ userId }) => noticeAbout(event, { userId, type: 'invitation', from: viewer }));
       await notifications.send(tx, notices);
     }),

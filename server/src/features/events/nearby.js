@@ -11,7 +11,7 @@ import { TIME_CURSOR, readCursor, toPage } from '../../paging.js';
 import { toIso } from '../../shapes.js';
 import { asEvent } from './present.js';
 import * as queries from './queries.js';
-import { venueClock } from './venueTime.js';
+import { venueClock } from '../../venueTime.js';
 
 const byStart = (a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : Number(a.id > b.id));
 
@@ -23,6 +23,18 @@ function asNearby(viewer, card, band, now) {
   if (!viewer.isStrangerTo(card)) return build();
   if (!strangersViews.has(card)) strangersViews.set(card, {});
   return (strangersViews.get(card)[eventState(card, now) + band] ??= build());
+}
+
+const pinViews = new WeakMap();
+
+/** Likewise there are only two pins for a listing: with friends going, and without. */
+function asPin(listing, hasFriends) {
+  if (!pinViews.has(listing)) pinViews.set(listing, []);
+  return (pinViews.get(listing)[+hasFriends] ??= Object.assign(
+    venueClock(listing, listing.timeZone),
+    listing,
+    { startAt: toIso(listing.startAt), endAt: toIso(listing.endAt), hasFriends },
+  ));
 }
 
 /** Searches in memory, over each 1° cell's upcoming events as of the cell's current revision. */
@@ -89,13 +101,9 @@ export function createNearby({ db, clock, cards }) {
 
     async pins(viewer, query) {
       const withFriends = await idsWithFriends(viewer);
-      const pins = (await search(viewer, query)).map((listing) => ({
-        ...listing,
-        ...venueClock(listing, listing.timeZone),
-        startAt: toIso(listing.startAt),
-        endAt: toIso(listing.endAt),
-        hasFriends: withFriends.has(listing.id),
-      }));
+      const pins = (await search(viewer, query)).map((listing) =>
+        asPin(listing, withFriends.has(listing.id)),
+      );
       return { pins };
     },
   };

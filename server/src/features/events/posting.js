@@ -5,7 +5,7 @@ import { requireActive } from '../players/service.js';
 import { asColumns } from './joining.js';
 import * as queries from './queries.js';
 import { NO_DETAILS, saveRsvps, seatOf } from './rsvpQueries.js';
-import { addDays, toInstant, venueClock } from './venueTime.js';
+import { addDays, toInstant, venueClock } from '../../venueTime.js';
 
 const REPEATED = [
   'type',

@@ -17,26 +17,32 @@ const withoutText = (card) => ({
 /** The attendees that this viewer may see, friends first. */
 function attendeesFor(viewer, card) {
   const visible = card.going.filter((attendee) => viewer.seesRsvp(attendee, card));
-  return visible.sort((a, b) => viewer.isFriend(b.id) - viewer.isFriend(a.id));
+  const friends = visible.filter(({ id }) => viewer.isFriend(id));
+  return friends.length ? [...new Set([...friends, ...visible])] : visible;
 }
 
-export function asEvent(viewer, stored, now) {
-  const card = viewer.seesEvent(stored) ? stored : withoutText(stored);
-  const attendees = attendeesFor(viewer, card);
+const shownCard = (viewer, card) => (viewer.seesEvent(card) ? card : withoutText(card));
+
+// Object.assign, because adding fields after a spread is ten times slower in Node 20.
+function summarise(viewer, card, attendees, now) {
   const asPlayer = (player) => viewer.asPlayer(player);
-  return {
-    ...card,
+  const mine = attendees.find(({ id }) => id === viewer.id);
+  return Object.assign({}, card, {
     startAt: toIso(card.startAt),
     endAt: toIso(card.endAt),
-    changedAt: toIso(card.changedAt),
+    // A player who joined after a change planned with it.
+    changedAt: mine?.createdAt > card.changedAt ? null : toIso(card.changedAt),
     state: eventState(card, now),
     host: card.host ? asPlayer(card.host) : null,
     isHost: viewer.hosts(card),
-    isGoing: attendees.some(({ id }) => id === viewer.id),
+    isGoing: Boolean(mine),
     friendsGoing: attendees.filter(({ id }) => viewer.isFriend(id)).map(asPlayer),
     attendeePreview: attendees.slice(0, PREVIEW_SIZE).map(asPlayer),
-  };
+  });
 }
+
+export const asEvent = (viewer, card, now) =>
+  summarise(viewer, shownCard(viewer, card), attendeesFor(viewer, card), now);
 
 function directionsTo({ lat, lng, name }) {
   // In a geo: address the label sits in parentheses, which encodeURIComponent leaves alone.
@@ -48,16 +54,17 @@ function directionsTo({ lat, lng, name }) {
 }
 
 export function asEventInFull(viewer, card, now) {
-  const event = asEvent(viewer, card, now);
+  const attendees = attendeesFor(viewer, card);
+  const event = summarise(viewer, shownCard(viewer, card), attendees, now);
   const count = (test) => card.going.filter(test).length;
-  return {
-    ...event,
-    attendees: attendeesFor(viewer, card).map((attendee) => ({
-      ...viewer.asPlayer(attendee),
-      bringsSet: attendee.bringsSet,
-      bringsClock: attendee.bringsClock,
-      note: event.isHost || attendee.id === viewer.id ? attendee.note : null,
-    })),
+  return Object.assign(event, {
+    attendees: attendees.map((attendee) =>
+      Object.assign(viewer.asPlayer(attendee), {
+        bringsSet: attendee.bringsSet,
+        bringsClock: attendee.bringsClock,
+        note: event.isHost || attendee.id === viewer.id ? attendee.note : null,
+      }),
+    ),
     boards: { sets: count((a) => a.bringsSet), clocks: count((a) => a.bringsClock) },
     skillSpread: Object.fromEntries(
       SKILL_LEVELS.map((level) => [level, count((a) => a.skillLevel === level)]),
@@ -66,5 +73,5 @@ export function asEventInFull(viewer, card, now) {
     wasRemoved: card.removedIds.includes(viewer.id),
     wantsSeatAlert: card.alertIds.includes(viewer.id),
     directions: directionsTo(event.place),
-  };
+  });
 }

@@ -14,7 +14,7 @@ export const eventsById = prepared((db, ids) => withIds(db, 'events', ids).selec
 export const lockEvents = prepared((tx, ids) => locked(withIds(tx, 'events', ids).selectAll()));
 export const eventRevisions = prepared((db, ids) => revisionsIn(db, 'events', ids));
 export const lockRevisions = prepared((tx, ids) => locked(revisionsIn(tx, 'events', ids)));
-export const cellRevisions = prepared((db, ids) => revisionsIn(db, 'cells', ids));
+export const cellRevisions = prepared((db, ids) => revisionsIn(db, 'cells', ids.of('integer')));
 
 export const placesById = prepared((db, ids) =>
   withIds(db, 'places', ids).select([

@@ -20,6 +20,7 @@ export function createReading({ db, clock, config, cards }) {
       (date) => date.id !== card.id && isOpenState(eventState(date, clock.now())),
     );
     return {
+      nextId: later[0]?.id ?? null,
       laterCount: later.length,
       laterGoingCount: (await cardsOf(later))
         .flatMap(({ going }) => going)

@@ -3,7 +3,7 @@ import { fromExcluded, insertRows, prepared } from '../../db/statements.js';
 import { friendsOf } from '../../visibility/index.js';
 
 export const NO_DETAILS = { bringsSet: 0, bringsClock: 0, emailChanges: 0, note: '' };
-const DETAILS = ['state', ...Object.keys(NO_DETAILS)];
+const DETAILS = ['state', 'createdAt', ...Object.keys(NO_DETAILS)];
 
 export const rsvpsOf = prepared((db, eventIds) =>
   db
@@ -37,7 +37,7 @@ export const saveRsvps = prepared((tx, rows) =>
     noticeAt: 'bigint',
   })
     .onConflict((conflict) =>
-      conflict.columns(['eventId', 'userId']).doUpdateSet(fromExcluded([...DETAILS, 'createdAt'])),
+      conflict.columns(['eventId', 'userId']).doUpdateSet(fromExcluded(DETAILS)),
     )
     .returning('noticeId'),
 );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { RSVP_REFUSALS, eventState, isOpenState, isPushed, rsvpRefusal } from '@local-chess/domain';
-import { batched, distinct } from '../../db/batched.js';
+import { WRITE_LANES, batched, distinct } from '../../db/batched.js';
 import { conflict, forbidden, notFound, suspended } from '../../errors.js';
 import { requireOnboarded } from '../players/service.js';
 import { withAttendee } from './cards.js';
@@ -16,7 +16,8 @@ export function refuse(reason) {
 }
 
 /** Returns `join(user, eventId)`, which takes a seat and gives the event as it then stands. */
-export function createSeating({ transact, clock, players, notifications, announcements, cards }) {
+export function createSeating(parts) {
+  const { transact, clock, visibility, players, notifications, announcements, cards } = parts;
   notifications.addFeed(rsvpFeed);
 
   /** Decides in order of arrival. It puts each changed card in `events`, and adds to `seated`. */
@@ -31,7 +32,7 @@ export function createSeating({ transact, clock, players, notifications, announc
       isSuspended: viewer.user.status === 'suspended',
     });
     if (reason) return refuse(reason);
-    events.set(eventId, withAttendee(card, viewer.user, NO_DETAILS));
+    events.set(eventId, withAttendee(card, viewer.user, { createdAt: now, ...NO_DETAILS }));
     seated.push({ viewer, card, noticeId: randomUUID() });
     return null;
   }
@@ -39,25 +40,22 @@ export function createSeating({ transact, clock, players, notifications, announc
   /** Stores the seats. The host and friends hear of each player's first RSVP to an event. */
   async function store(tx, seated, now) {
     const rows = seated.map(({ viewer, card, noticeId }) => ({
-      ...NO_DETAILS,
       eventId: card.id,
       userId: viewer.id,
       state: 'going',
       createdAt: now,
       noticeId,
       noticeAt: now,
+      ...NO_DETAILS,
     }));
     const friendIds = seated.map(({ viewer, card }) =>
       card.isUnlisted ? [] : viewer.idsOf('friends'),
     );
     const eventIds = distinct(rows.map(({ eventId }) => eventId));
-    const [saved, , hosts, prefsOf] = await Promise.all([
+    const [saved, , sees, prefsOf] = await Promise.all([
       saveRsvps(tx, rows),
       queries.recountSeats(tx, eventIds),
-      players.viewers(
-        tx,
-        seated.map(({ card }) => card.hostId),
-      ),
+      visibility.whoSees(tx, distinct(seated.map(({ card }) => card.hostId))),
       notifications.prefsOf(tx, distinct(friendIds.flat())),
     ]);
     for (const id of eventIds) announcements.changed(tx, { id });
@@ -66,16 +64,15 @@ export function createSeating({ transact, clock, players, notifications, announc
     const told = seated.flatMap(({ viewer, card, noticeId }, index) => {
       if (!firstIds.has(noticeId)) return [];
       // A friend who has a block with the host must not hear of the event.
-      const host = hosts.get(card.hostId);
       const friends = friendIds[index].filter(
-        (id) => isPushed('friendRsvp', prefsOf(id)) && (host?.seesPlayer(id) ?? true),
+        (id) => isPushed('friendRsvp', prefsOf(id)) && sees(card.hostId, id),
       );
       notifications.push(tx, friends, {
         id: noticeId,
         type: 'friendRsvp',
         from: viewer,
         eventId: card.id,
-        detail: { title: card.title },
+        detail: { title: card.title, startLocal: card.startLocal },
         createdAt: now,
       });
       return card.hostId === viewer.id ? friends : [...friends, card.hostId];
@@ -113,7 +110,7 @@ export function createSeating({ transact, clock, players, notifications, announc
     const { changed, events, answers } = await transact((tx) => seat(tx, wishes));
     for (const { id, revision } of changed) cards.keep(id, revision + 1, events.get(id));
     return answers;
-  });
+  }, WRITE_LANES);
 
   return async (user, eventId) => {
     requireOnboarded(user);

@@ -1,6 +1,6 @@
 import { DEFAULT_NOTIFICATION_PREFS, NOTICE_LIFE_MS } from '@local-chess/domain';
 import { TIME_CURSOR, readCursor, toPage } from '../../paging.js';
-import { asNotice } from './notice.js';
+import { asNotice, withStart } from './notice.js';
 import * as queries from './queries.js';
 
 /** A player's Activity list: their stored notices, merged with the feeds of other features. */
@@ -40,7 +40,10 @@ export function createActivity({ db, clock, visibility }) {
         asNotice(
           {
             ...row,
-            detail: row.detail ? JSON.parse(row.detail) : { title: row.title ?? undefined },
+            detail: withStart(
+              row.detail ? JSON.parse(row.detail) : { title: row.title ?? undefined },
+              row,
+            ),
           },
           row.actorId && viewer.asPlayer({ ...row, id: row.actorId }),
         ),

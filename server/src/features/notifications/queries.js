@@ -34,6 +34,14 @@ export const insertNotices = prepared((tx, rows) =>
     .returning('id'),
 );
 
+export const startsOf = prepared((db, eventIds) =>
+  db
+    .selectFrom('events')
+    .innerJoin('places', 'places.id', 'events.placeId')
+    .select(['events.id', 'startAt', 'timeZone'])
+    .where('events.id', 'in', eventIds),
+);
+
 /** A block hides the notices that the other player caused, and those about their meetups. */
 function noticesFor(db, user, feeds) {
   const readUpTo = sql`cast(${user.activityReadAt} as bigint)`;
@@ -61,8 +69,16 @@ export const noticePage = (db, user, feeds, paging) =>
   pageOf(
     noticesFor(db, user, feeds)
       .leftJoin('users', 'users.id', 'notice.actorId')
+      .leftJoin('places', 'places.id', 'events.placeId')
       .selectAll('notice')
-      .select(['events.title', 'displayName', 'cityName', 'skillLevel']),
+      .select([
+        'events.title',
+        'startAt',
+        'timeZone',
+        'displayName',
+        'users.cityName',
+        'skillLevel',
+      ]),
     ['notice.createdAt', 'notice.id'],
     { ...paging, direction: 'desc' },
   );

@@ -18,6 +18,7 @@ const notice = z.object({
   detail: z
     .object({
       title: z.string(),
+      startLocal: z.string().describe("The event's start, on the venue's clock"),
       clubId: z.string(),
       change: z.string(),
       from: plan,

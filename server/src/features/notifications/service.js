@@ -3,7 +3,7 @@ import { DEFAULT_NOTIFICATION_PREFS, NOTICE_RULES, isPushed } from '@local-chess
 import { byId, chunks, distinct } from '../../db/batched.js';
 import { topics } from '../../realtime/bus.js';
 import { createActivity } from './activity.js';
-import { asNotice } from './notice.js';
+import { asNotice, withStart } from './notice.js';
 import * as queries from './queries.js';
 
 export function createNotifications(parts) {
@@ -38,17 +38,23 @@ export function createNotifications(parts) {
     const pushes = ({ type, userId }) => isPushed(type, prefs(userId));
     const wanted = notices
       .filter((notice) => pushes(notice) || NOTICE_RULES[notice.type].alwaysListed)
-      .map((notice) => ({ ...notice, id: randomUUID(), createdAt: clock.now() }));
+      .map((notice) => ({ id: randomUUID(), createdAt: clock.now(), ...notice }));
     if (!wanted.length) return;
 
     const rows = wanted.map((notice) => ({
-      ...notice,
       actorId: notice.from?.id,
+      ...notice,
       detail: JSON.stringify(notice.detail ?? {}),
     }));
     const storedIds = byId(await queries.insertNotices(tx, rows));
     const stored = wanted.filter(({ id }) => storedIds.has(id));
-    for (const notice of stored.filter(pushes)) push(tx, [notice.userId], notice);
+    const starts = byId(await queries.startsOf(tx, distinct(stored.map(({ eventId }) => eventId))));
+    for (const notice of stored.filter(pushes)) {
+      push(tx, [notice.userId], {
+        ...notice,
+        detail: withStart(notice.detail, starts.get(notice.eventId)),
+      });
+    }
     announce(
       tx,
       stored.map(({ userId }) => userId),

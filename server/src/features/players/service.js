@@ -21,7 +21,8 @@ export function createPlayers({ db, bus, gazetteer, visibility, config }) {
   const find = async (ids, executor = db) =>
     (await queries.usersById(executor, distinct(ids))).filter(isOnboarded);
 
-  const viewer = async (user) => (await visibility.viewers(db, [user])).get(user.id);
+  const viewer = async (user, executor = db) =>
+    (await visibility.viewers(executor, [user])).get(user.id);
 
   function cityColumns(cityId) {
     const city = gazetteer.cityById(cityId);
@@ -43,14 +44,14 @@ export function createPlayers({ db, bus, gazetteer, visibility, config }) {
     inCell: (cell, afterId, limit) => queries.usersInCell(db, cell, afterId, limit),
     viewer,
 
-    /** For a socket, which knows only its player's id. */
-    async viewerOf(id) {
-      const [user] = await find([id]);
+    async viewerOf(id, executor = db) {
+      const [user] = await find([id], executor);
       requireOnboarded(user);
-      return viewer(user);
+      return viewer(user, executor);
     },
 
-    viewers: async (executor, ids) => visibility.viewers(executor, await find(ids, executor)),
+    /** Only locks. Returns the ids of those who still exist. */
+    hold: async (tx, ids) => (await queries.lockUsers(tx, ids)).map(({ id }) => id),
 
     /** Locks players against each other's changes, and returns a viewer for each, by id. */
     lock: async (tx, ids) => visibility.viewers(tx, await queries.lockUsers(tx, distinct(ids))),

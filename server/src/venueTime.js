@@ -30,7 +30,7 @@ const readings = new LRUCache({
   }),
 });
 
-const readClock = (at, timeZone) =>
+export const readClock = (at, timeZone) =>
   readings.memo(`${at} ${timeZone}`, { context: { at, timeZone } });
 
 /** An event's times on the clock of its venue. */
