@@ -6,6 +6,7 @@ import { causeOf } from '../causeOf.js';
 import { readConfig } from '../config.js';
 import { SAMPLE_EMAIL, seedDemo } from '../demo/seed.js';
 import { openGazetteer } from '../gazetteer/index.js';
+import { logCrashes } from '../logger.js';
 import { createMailer } from '../mailer.js';
 
 const print = (line) => console.log(line);
@@ -31,6 +32,7 @@ async function serve(config, prepare) {
     clock: Date,
     mailer: createMailer(config),
   });
+  logCrashes(app.log);
 
   // npm may pass a signal on that the terminal has delivered already.
   let stopping;
