@@ -21,7 +21,7 @@ async function guard(context, faults) {
   });
 }
 
-async function signIn(context, { email }) {
+export async function signIn(context, { email }) {
   const response = await context.request.post('/auth/verify', {
     headers: { 'X-Refresh-Cookie': '1' },
     data: { email, code: STAND_IN_CODE },

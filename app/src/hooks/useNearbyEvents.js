@@ -30,14 +30,18 @@ export function useNearbyPins(origin, filters, now) {
     meta: { persist: !origin.isDevice },
   });
   const { data } = query;
-  const shown = useMemo(() => {
-    const upcoming = data?.pins.filter((pin) => Date.parse(pin.endAt) > now) ?? [];
-    const pins = upcoming.filter(
-      (pin) => matchesFilters(pin, criteria, now) && (!criteria.friendsGoing || pin.hasFriends),
-    );
-    return { pins, total: upcoming.length };
-  }, [data, criteria, now]);
-  return { query, ...shown };
+  const upcoming = useMemo(
+    () => data?.pins.filter((pin) => Date.parse(pin.endAt) > now) ?? [],
+    [data, now],
+  );
+  const pins = useMemo(
+    () =>
+      upcoming.filter(
+        (pin) => matchesFilters(pin, criteria, now) && (!criteria.friendsGoing || pin.hasFriends),
+      ),
+    [upcoming, criteria, now],
+  );
+  return { query, pins, total: upcoming.length };
 }
 
 /**

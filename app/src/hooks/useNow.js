@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const TICK_MS = 30_000;
 
@@ -9,15 +9,19 @@ let now = Date.now();
 
 function tick() {
   now = Date.now();
-  listeners.forEach((listener) => listener());
+  // Every card redraws, which in one piece would stall a scroll.
+  startTransition(() => listeners.forEach((listener) => listener(now)));
+}
+
+function latest() {
+  if (listeners.size === 0) now = Date.now();
+  return now;
 }
 
 function subscribe(listener) {
-  if (listeners.size === 0) {
-    now = Date.now();
-    timer = setInterval(tick, TICK_MS);
-  }
+  if (listeners.size === 0) timer = setInterval(tick, TICK_MS);
   listeners.add(listener);
+  listener(now);
   return () => {
     listeners.delete(listener);
     if (listeners.size === 0) clearInterval(timer);
@@ -25,4 +29,8 @@ function subscribe(listener) {
 }
 
 /** The time, renewed twice a minute, so that an event starts and ends on an open screen. */
-export const useNow = () => useSyncExternalStore(subscribe, () => now);
+export function useNow() {
+  const [time, setTime] = useState(latest);
+  useEffect(() => subscribe(setTime), []);
+  return time;
+}

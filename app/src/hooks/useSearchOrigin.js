@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { findWords } from '../constants/findWords';
 import { deviceStore } from '../services/deviceStore';
 import { currentPosition } from '../services/position';
@@ -16,7 +16,7 @@ export function useSearchOrigin() {
   const [isLocating, setLocating] = useState(false);
   const [isExplaining, setExplaining] = useState(false);
 
-  async function locate() {
+  const locate = useCallback(async () => {
     if (isLocating) return;
     setLocating(true);
     const position = await currentPosition();
@@ -30,7 +30,7 @@ export function useSearchOrigin() {
       setExplaining(true);
       deviceStore.set(EXPLAINED_KEY, true);
     }
-  }
+  }, [isLocating, lookAt]);
 
   return {
     home,

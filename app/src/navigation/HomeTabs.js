@@ -11,6 +11,7 @@ import FindScreen from '../screens/find/FindScreen';
 import PlayersScreen from '../screens/players/PlayersScreen';
 import MyProfileScreen from '../screens/profile/MyProfileScreen';
 import { typography, useTheme } from '../theme';
+import { tabLayout } from './frameFirst';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
@@ -52,16 +53,19 @@ export default function HomeTabs() {
       <Tab.Screen
         name="Players"
         component={PlayersScreen}
+        layout={tabLayout}
         options={tabOptions('Players', 'people', requests, shellWords.tabWithRequests)}
       />
       <Tab.Screen
         name="Messages"
         component={InboxScreen}
+        layout={tabLayout}
         options={tabOptions('Messages', 'chatbubbles', unread, inboxWords.tabWithUnread)}
       />
       <Tab.Screen
         name="Profile"
         component={MyProfileScreen}
+        layout={tabLayout}
         options={tabOptions('Profile', 'person')}
       />
     </Tab.Navigator>

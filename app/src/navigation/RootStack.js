@@ -1,15 +1,16 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
-import { shellWords } from '../constants/shellWords';
 import { useLiveConnection } from '../hooks/useLiveConnection';
 import { useTheme } from '../theme';
+import { stackLayout } from './frameFirst';
 import HomeTabs from './HomeTabs';
 import { createLinking } from './linking';
 import { routes } from './routes';
 
 const Stack = createNativeStackNavigator();
-const DOCUMENT_TITLE = { formatter: () => shellWords.appName };
+// Each screen names the page after its own title.
+const DOCUMENT_TITLE = { enabled: false };
 
 function navigationTheme({ colors, dark }) {
   const base = dark ? DarkTheme : DefaultTheme;
@@ -31,7 +32,7 @@ export default function RootStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={HomeTabs} />
         {routes.map(({ path: _path, ...screen }) => (
-          <Stack.Screen key={screen.name} {...screen} />
+          <Stack.Screen key={screen.name} layout={stackLayout} {...screen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

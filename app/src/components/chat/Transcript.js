@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { threadWords as words } from '../../constants/chatWords';
 import { commonWords } from '../../constants/commonWords';
 import { useTranscriptScroll } from '../../hooks/useTranscriptScroll';
@@ -14,6 +15,15 @@ const AWAY_FROM_LATEST = 200;
 const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: AWAY_FROM_LATEST };
 // react-native-web would also dismiss the keyboard when a new message scrolls the list.
 const DISMISS_KEYBOARD = Platform.select({ ios: 'interactive', default: 'none' });
+
+const byId = ({ id }) => id;
+
+// Each new message or page makes every row afresh, though hardly any of them has changed.
+const StableRow = memo(
+  ThreadRow,
+  ({ message: before, ...restBefore }, { message: after, ...restAfter }) =>
+    shallow(before, after) && shallow(restBefore, restAfter),
+);
 
 function OlderMessages({ older }) {
   if (older.isLoading) return <Spinner size="small" />;
@@ -33,6 +43,10 @@ export default function Transcript({ rows, other, older }) {
   const { list, toLatest, stopSeeking, approachMarker } = useTranscriptScroll(rows);
   const [isAway, setAway] = useState(false);
   const [selected, setSelected] = useState(null);
+  const renderRow = useCallback(
+    ({ item }) => <StableRow message={item} otherName={other.displayName} onSelect={setSelected} />,
+    [other.displayName],
+  );
 
   return (
     <View style={styles.fill}>
@@ -41,11 +55,10 @@ export default function Transcript({ rows, other, older }) {
         inverted
         testID="transcript"
         data={rows}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ThreadRow message={item} otherName={other.displayName} onSelect={setSelected} />
-        )}
-        initialNumToRender={20}
+        keyExtractor={byId}
+        renderItem={renderRow}
+        initialNumToRender={14}
+        windowSize={7}
         maintainVisibleContentPosition={HOLD_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={DISMISS_KEYBOARD}

@@ -1,5 +1,15 @@
 import { Text } from 'react-native';
 import { MAX_TEXT_SCALE, scalable, toneColor, typography, useTheme } from '../../theme';
+import { sharedStyle } from '../../utils/sharedStyle';
+
+const textStyle = sharedStyle((variant, color, isCentered, maxScale) => {
+  const face = typography[variant] ?? typography.body;
+  return {
+    ...(maxScale ? scalable(face, maxScale) : face),
+    color,
+    ...(isCentered && { textAlign: 'center' }),
+  };
+});
 
 /** `variant` is a key of `typography`; `tone` names a theme colour. */
 export default function AppText({
@@ -11,16 +21,11 @@ export default function AppText({
   ...rest
 }) {
   const { colors } = useTheme();
-  const face = typography[variant] ?? typography.body;
+  const maxScale = rest.allowFontScaling === false ? null : maxFontSizeMultiplier;
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[
-        rest.allowFontScaling === false ? face : scalable(face, maxFontSizeMultiplier),
-        { color: toneColor(colors, tone) },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[textStyle(variant, toneColor(colors, tone), center, maxScale), style]}
       {...rest}
     />
   );

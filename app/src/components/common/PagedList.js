@@ -53,6 +53,9 @@ export default function PagedList({
       data={rows}
       keyExtractor={byId}
       keyboardShouldPersistTaps="handled"
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
+      windowSize={9}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       refreshControl={

@@ -41,7 +41,9 @@ export default function EventDayList({ query, events, clubs, now, empty }) {
       items={rows}
       header={clubs.length > 0 ? <NearbyClubs clubs={clubs} /> : null}
       renderItem={renderRow}
-      initialNumToRender={6}
+      // A card is half a screen tall, and a batch of rows is drawn in one task.
+      initialNumToRender={3}
+      maxToRenderPerBatch={1}
       windowSize={7}
       empty={<StatusView icon="location-outline" {...empty} />}
       contentContainerStyle={styles.content}

@@ -1,4 +1,5 @@
 import { endOfThisWeek, RATED_TIME_CONTROLS } from '@local-chess/domain';
+import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { LISTING_TYPE_OPTIONS, SKILL_OPTIONS, TIME_CONTROL_OPTIONS } from '../../constants/chess';
 import { findWords } from '../../constants/findWords';
@@ -15,9 +16,10 @@ const SPEED_OPTIONS = TIME_CONTROL_OPTIONS.filter(({ value }) =>
 const weekEnd = (now) =>
   endOfThisWeek(now).toLocaleDateString(undefined, { day: 'numeric', month: 'short' });
 
-export default function FilterChips({ now }) {
+function FilterChips({ now }) {
   const { colors } = useTheme();
   const { filters, setFilters, clearFilters } = useFilters();
+  const lastDay = useMemo(() => weekEnd(now), [now]);
   return (
     <ScrollView
       horizontal
@@ -27,7 +29,7 @@ export default function FilterChips({ now }) {
     >
       <Chip
         icon="calendar-outline"
-        label={findWords.thisWeekUntil(weekEnd(now))}
+        label={findWords.thisWeekUntil(lastDay)}
         selected={filters.thisWeek}
         onPress={() => setFilters({ thisWeek: !filters.thisWeek })}
       />
@@ -64,6 +66,8 @@ export default function FilterChips({ now }) {
     </ScrollView>
   );
 }
+
+export default memo(FilterChips);
 
 const styles = StyleSheet.create({
   strip: { borderBottomWidth: StyleSheet.hairlineWidth },

@@ -1,5 +1,5 @@
 import { distanceKm, isUnderWay } from '@local-chess/domain';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TYPES } from '../../constants/chess';
 import { mapWords } from '../../constants/mapWords';
@@ -48,7 +48,7 @@ function describe(marker, now) {
  * The clustered pins around `origin`, on a map of the given `size`. `total` counts the pins before
  * filtering: when it changes they are framed afresh, unless the player has moved the map.
  */
-export default function EventsMap({ origin, pins, total, size, now, onOpen, onLocate }) {
+function EventsMap({ origin, pins, total, size, now, onOpen, onLocate }) {
   const camera = useMapCamera(() => openingCamera(origin, pins, size));
   const [framed, setFramed] = useState({ origin, total, camera: camera.current });
   const [choices, setChoices] = useState(null);
@@ -124,3 +124,5 @@ export default function EventsMap({ origin, pins, total, size, now, onOpen, onLo
     </>
   );
 }
+
+export default memo(EventsMap);

@@ -10,6 +10,7 @@ import { MAX_ZOOM, MIN_ZOOM, wrapLng } from './projection';
 import { useMapColors } from './useMapColors';
 
 const FILL = { position: 'absolute', inset: 0 };
+const TEARDOWN_WAIT_MS = 300;
 
 const glCamera = ({ lat, lng, zoom }) => ({ center: [lng, lat], zoom });
 const toPlace = ({ lat, lng }) => ({ lat, lng: wrapLng(lng) });
@@ -78,7 +79,8 @@ export default function GlSurface(props) {
     return () => {
       isGone = true;
       resizes.disconnect();
-      map?.remove();
+      // Freeing the GPU's memory is slow, so the next screen is drawn first.
+      setTimeout(() => map?.remove(), TEARDOWN_WAIT_MS);
     };
   }, [token]);
 

@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { COLUMN_WIDTH, useTheme } from '../../theme';
 
 /** Fills a phone, and is a centred column on anything wider. */
 export default function AppColumn({ children }) {
   const { colors, shadows } = useTheme();
   return (
-    <GestureHandlerRootView style={[styles.window, { backgroundColor: colors.fill }]}>
+    <View style={[styles.window, { backgroundColor: colors.fill }]}>
       <View style={[styles.column, shadows.card, { backgroundColor: colors.page }]}>
         {children}
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

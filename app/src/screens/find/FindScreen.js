@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import ClubsFault from '../../components/clubs/ClubsFault';
 import Banner from '../../components/common/Banner';
 import Screen from '../../components/common/Screen';
 import NextEventBar from '../../components/events/NextEventBar';
@@ -34,17 +35,24 @@ export default function FindScreen({ navigation }) {
   const now = useNow();
   const area = useSearchOrigin();
   const { origin } = area;
-  const { filters, clearFilters } = useFilters();
+  // A chip and the toggle answer at once. The results follow in a render that a tap can interrupt.
+  const filters = useDeferredValue(useFilters((state) => state.filters));
+  const clearFilters = useFilters((state) => state.clearFilters);
   const map = useNearbyPins(origin, filters, now);
   const list = useNearbyEvents(origin, filters, now);
-  const { clubs, pins, clubTotal } = useNearbyClubs(origin, filters, map.pins);
+  const { clubs, pins, clubTotal, query: clubQuery } = useNearbyClubs(origin, filters, map.pins);
   useNearbyRefresh();
 
-  const [view, setView] = useFindView();
+  const [chosenView, setView] = useFindView();
+  const view = useDeferredValue(chosenView);
   const [isChoosingArea, setChoosingArea] = useState(false);
   const [size, setSize] = useState(null);
   const postingBar = usePostingBar();
 
+  const openPin = useCallback(
+    ({ id, type }) => navigation.navigate(type === 'club' ? 'Club' : 'Event', { id }),
+    [navigation],
+  );
   const post = () => (postingBar ? toast(postingBar) : navigation.navigate('PostMeetup'));
   const empty =
     hasFilters(filters) && map.total > 0
@@ -66,7 +74,7 @@ export default function FindScreen({ navigation }) {
           <FindHeader
             origin={origin}
             summary={area.isLocating ? findWords.locating : count}
-            view={view}
+            view={chosenView}
             onChangeArea={() => setChoosingArea(true)}
             onChangeView={setView}
           />
@@ -75,6 +83,7 @@ export default function FindScreen({ navigation }) {
       }
     >
       <OfflineBar updatedAt={(isMap ? map : list).query.dataUpdatedAt} />
+      {map.query.isError ? null : <ClubsFault query={clubQuery} style={styles.notice} />}
       {area.isExplaining ? (
         <Banner
           message={findWords.locationExplained(origin.name)}
@@ -93,9 +102,7 @@ export default function FindScreen({ navigation }) {
             total={map.total + clubTotal}
             size={size}
             now={now}
-            onOpen={({ id, type }) =>
-              navigation.navigate(type === 'club' ? 'Club' : 'Event', { id })
-            }
+            onOpen={openPin}
             onLocate={area.locate}
           />
         ) : null}
