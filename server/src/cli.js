@@ -63,6 +63,8 @@ dataCommand('restore <file>')
 dataCommand('import-places <file>')
   .description('add the venues of a GeoJSON, CSV or TSV file to venue search')
   .option('--encoding <name>', 'for a file that is not Unicode, such as windows-1252')
+  .option('--credit <text>', "the list's source and licence, shown in the app's data credits")
+  .option('--credit-url <address>', 'a page that states the licence')
   .option('--stand-in', 'for data that is served with --stand-in')
   .action(action('importPlaces', 'importPlaces', (file) => `Cannot import ${file}`));
 

@@ -1,7 +1,14 @@
 // A backup is gzipped JSON, one value a line: a header, then `{table, columns, rows}` for each
 // batch of rows with parents before children, then `{total}`.
 import { randomBytes } from 'node:crypto';
-import { createReadStream, createWriteStream, existsSync, renameSync, rmSync } from 'node:fs';
+import {
+  createReadStream,
+  createWriteStream,
+  existsSync,
+  openSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import { pipeline as connectStreams } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
@@ -24,16 +31,18 @@ async function* toLines(header, batches) {
 export async function writeBackupFile(file, header, batches, signal) {
   if (existsSync(file)) throw new Error('That file exists already. Choose a new name.');
   const draft = `${file}.${randomBytes(4).toString('hex')}.partial`;
+  // Opened at once: a stream would make the file later, perhaps after a failure has been cleared up.
+  const fd = openSync(draft, 'wx', 0o600);
   try {
     await pipeline(
       toLines(header, batches),
       createGzip({ level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 }),
-      createWriteStream(draft, { flags: 'wx', mode: 0o600, flush: true }),
+      createWriteStream(draft, { fd, flush: true }),
       { signal },
     );
     renameSync(draft, file);
   } catch (error) {
-    if (existsSync(draft)) rmSync(draft);
+    rmSync(draft, { force: true });
     throw error;
   }
 }

@@ -7,7 +7,7 @@ import { openGazetteer } from '../gazetteer/index.js';
 
 const print = (line) => console.log(line);
 
-export async function importPlaces(file, { encoding, ...flags }) {
+export async function importPlaces(file, { encoding, credit, creditUrl, ...flags }) {
   const rows = readVenueFile(readFileSync(file), encoding);
   const gazetteer = await openGazetteer({ onProgress: print });
   const database = await openDatabase(readConfig(flags, process.env));
@@ -15,6 +15,7 @@ export async function importPlaces(file, { encoding, ...flags }) {
     { ...database, gazetteer, clock: Date },
     rows,
     (done, total) => print(`Checked ${done} of ${total}`),
+    { credit, creditUrl },
   ).finally(database.close);
 
   print(`Added ${added}, already there ${known}, skipped ${rows.length - added - known}.`);
