@@ -31,7 +31,7 @@ async function signInByPassword(page, email, password) {
 async function onboard(page, name) {
   await field(page, 'Display name').fill(name);
   await field(page, 'Your city').fill('Berlin');
-  await button(page, /^Berlin, .*DE$/)
+  await button(page, /^Berlin, .*Germany$/)
     .first()
     .click();
   await button(page, 'Find chess near me').click();
@@ -144,7 +144,7 @@ test('the home city changes in Settings', async ({ open, player }) => {
   const page = await open(ann, '/settings');
   await button(page, /City.*Berlin/).click();
   await field(page, 'Search for a city').fill('Tokyo');
-  await button(page, /^Tokyo, .*JP$/)
+  await button(page, /^Tokyo, .*Japan$/)
     .first()
     .click();
   await expect(button(page, /City.*Tokyo/)).toBeVisible();

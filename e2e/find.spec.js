@@ -203,7 +203,7 @@ test('looking at another city leaves the home city alone', async ({ player, open
 
   await button(page, /look somewhere else/).click();
   await page.getByRole('dialog').locator('input').fill('Hamburg');
-  await button(page, /^Hamburg\W+DE/)
+  await button(page, /^Hamburg\W+Germany/)
     .first()
     .click();
   await expect(button(page, /^Harbour chess/)).toBeInViewport();

@@ -188,7 +188,7 @@ test('a move asks first, counting those who joined while the form was open', asy
   await Promise.all(guests.map((guest) => guest.post(`/events/${id}/rsvp`)));
   await button(page, 'Save changes').click();
   await expect(page.getByRole('dialog')).toContainText('3 people are going.');
-  await button(page, 'Cancel').click();
+  await button(page, 'Keep editing').click();
   expect(await hosted(ann)).toMatchObject([{ startLocal: inDays(2, '18:00') }]);
 
   await field(page, 'Capacity').fill('3');

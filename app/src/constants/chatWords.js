@@ -4,7 +4,6 @@ export const inboxWords = {
   title: 'Messages',
   tabWithUnread: (label, count) => `${label}, ${count} unread`,
   search: 'Search conversations',
-  clearSearch: 'Clear search',
   compose: 'New message',
   empty: 'No messages yet',
   emptyHint: "Open a player's profile and choose Message to start a conversation.",
@@ -15,13 +14,14 @@ export const inboxWords = {
   unsent: (text) => `Not sent: ${text}`,
   unread: (count) => `${count} unread`,
   muted: 'Muted',
+  blocked: 'Blocked',
 };
 
 export const recipientWords = {
   sendMeetup: 'Send in a message',
   search: (city) => `Search friends and ${city}`,
   nobody: 'Nobody to write to yet',
-  nobodyHint: 'Friends and players in your city are listed here.',
+  nobodyHint: 'Friends and players in your city are listed here. Send your link to bring one in.',
   noMatch: 'No player with that name',
   message: 'Message',
   messageHost: 'Message host',
@@ -37,6 +37,7 @@ export const threadWords = {
   typing: (name) => `${name} is typing…`,
   toLatest: 'Jump to latest',
   you: 'You',
+  meetup: 'Meetup',
   statuses: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
   optionsHint: 'Opens the options for this message',
   messageOptions: 'Message',
@@ -54,6 +55,7 @@ export const threadWords = {
   unmute: 'Unmute',
   stranger: (name) => `${name} is not one of your friends. Do you want to reply?`,
   reply: 'Reply',
+  blocked: (name) => `You blocked ${name}. To report a message, tap it.`,
 };
 
 export const composerWords = {

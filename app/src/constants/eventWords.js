@@ -1,11 +1,10 @@
 import { formatClock, formatLocal } from '../utils/eventTime';
-
-const count = (number, one, many = `${one}s`) => `${number} ${number === 1 ? one : many}`;
+import { counted } from './counted';
 
 function supplies({ goingCount, sets, needed }) {
   const verdict =
     needed === 0 ? 'enough for everyone' : `${needed === 1 ? 'one' : needed} more needed`;
-  return `${goingCount} going, ${count(sets, 'set')}: ${verdict}`;
+  return `${goingCount} going, ${counted(sets, 'set')}: ${verdict}`;
 }
 
 function friendsGoing([first, second, ...others]) {
@@ -32,7 +31,7 @@ export const eventWords = {
     host: 'Host',
     details: 'Details',
     manage: 'Manage',
-    seatsLeft: (seats) => `${count(seats, 'seat')} left`,
+    seatsLeft: (seats) => `${counted(seats, 'seat')} left`,
     going: ({ goingCount, capacity }) => `${goingCount}/${capacity} going`,
     friendsGoing,
   },
@@ -42,7 +41,8 @@ export const eventWords = {
     going: 'You’re going',
     offline: 'You are offline. RSVP works again when you reconnect.',
     leaveTitle: 'Give up your seat?',
-    leaveMessage: ({ title }) => `Another player can then take your place at “${title}”.`,
+    leaveMessage: ({ title, state }) =>
+      `Another player can then take your place${state === 'hidden' ? '' : ` at “${title}”`}.`,
     leaveConfirm: 'Give up seat',
     leaveDecline: 'Keep seat',
     seatAlert: 'Tell me if a seat opens',
@@ -63,17 +63,20 @@ export const eventWords = {
     more: 'Show more',
     less: 'Show less',
     where: 'Where',
+    gettingThere: 'Getting there',
     directions: 'Directions',
     hostNote: 'Note from the host',
     moved: 'The time or place has changed',
     movedTo: (event) => `Now ${formatLocal(event.startLocal)} at ${event.place.name}.`,
     gone: 'No longer available',
+    goneWithSeat:
+      'This event is off the map, so do not travel to it. Your seat is kept in case it comes back.',
     goneHint: 'This event was removed, or the link is wrong.',
   },
   attendees: {
     title: 'Who’s going',
     none: 'Nobody has RSVP’d yet.',
-    unlisted: (number) => `${count(number, 'player')} not shown`,
+    unlisted: (number) => `${counted(number, 'player')} not shown`,
     showAll: (number) => `Show all ${number}`,
     set: 'Brings a set',
     clock: 'Brings a clock',
@@ -85,7 +88,7 @@ export const eventWords = {
     atVenue: 'The venue has boards',
     nobodyYet: 'Players bring their own sets',
     supplies,
-    clocks: (number) => (number ? count(number, 'clock') : 'No clocks yet'),
+    clocks: (number) => (number ? counted(number, 'clock') : 'No clocks yet'),
   },
   mine: {
     title: 'Your RSVP',
@@ -93,15 +96,6 @@ export const eventWords = {
     bringsClock: 'I’ll bring a clock',
     emailChanges: 'E-mail me if this changes',
     emailHint: 'It reaches you even when the app is closed.',
-    note: 'Note to the host',
-    noteHint: 'Only the host sees it.',
-    notePlaceholder: '20 minutes late',
-    saveNote: 'Save note',
-    noteField: 'Your note',
-    retry: 'Try again',
-    discardTitle: 'Discard your note?',
-    discard: 'Discard',
-    keepWriting: 'Keep writing',
   },
   reminder: {
     label: 'Remind me',
@@ -133,5 +127,33 @@ export const eventWords = {
       hosting: { title: 'You are not hosting yet', hint: 'Pick a café or a park, and a time.' },
       past: { title: 'No past events', hint: 'Events that you went to or hosted end up here.' },
     },
+  },
+};
+
+export const noteWords = {
+  toHost: {
+    title: 'Note to the host',
+    label: 'Your note',
+    hint: 'Only the host sees it.',
+    example: '20 minutes late',
+    save: 'Save note',
+    saved: 'Note saved',
+  },
+  fromHost: {
+    title: 'Note to everyone going',
+    label: 'Note',
+    hint: 'It shows on the event and in the Activity of everyone going.',
+    example: 'We’re upstairs',
+    save: 'Send note',
+    saved: 'Note sent',
+  },
+  remove: 'Remove note',
+  removed: 'Note removed',
+  retry: 'Try again',
+  discard: {
+    title: 'Discard your note?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep writing',
+    destructive: true,
   },
 };

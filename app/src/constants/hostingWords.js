@@ -1,9 +1,9 @@
-const count = (number, one, many) => `${number} ${number === 1 ? one : many}`;
+import { counted } from './counted';
 
 const whoIsTouched = ({ rsvps, dates }) =>
   dates > 1
-    ? `This touches ${count(rsvps, 'RSVP', 'RSVPs')} on ${dates} dates.`
-    : `${count(rsvps, 'person is', 'people are')} going.`;
+    ? `This touches ${counted(rsvps, 'RSVP')} on ${dates} dates.`
+    : `${counted(rsvps, 'person is', 'people are')} going.`;
 
 export const formWords = {
   postTitle: 'Post meetup',
@@ -43,7 +43,9 @@ export const formWords = {
   otherVenues: 'Search results',
   searching: 'Searching for venues',
   searchFailed: 'The search did not answer.',
-  noVenues: 'No venue found. Drop a pin and name it instead.',
+  noVenues: 'No venue found by that name.',
+  noVenuesYet: (city) => `No venues are listed near ${city} yet.`,
+  addVenue: 'Add your own venue',
   searchOffline: 'Search needs a connection.',
   change: 'Change',
   changePlace: 'Change place',
@@ -64,7 +66,7 @@ export const formWords = {
   seriesTooLong: (days) => `The last date must be within ${days} days. Choose fewer weeks.`,
   scope: 'Apply to',
   scopeOne: 'This date only',
-  scopeFollowing: (later) => `This and ${count(later, 'later date', 'later dates')}`,
+  scopeFollowing: (later) => `This and ${counted(later, 'later date', 'later dates')}`,
 
   who: 'Who',
   minutes: ({ min, max }) => `${min} to ${max} minutes`,
@@ -99,6 +101,7 @@ export const moveWords = {
   message: (reach) =>
     `${whoIsTouched(reach)} They keep their seats and see the change in their Activity.`,
   confirm: 'Change it',
+  decline: 'Keep editing',
 };
 
 export const panelWords = {
@@ -108,14 +111,6 @@ export const panelWords = {
 
   addNote: 'Add a note',
   editNote: 'Edit note',
-  noteTitle: 'Note to everyone going',
-  noteLabel: 'Note',
-  noteExample: "We're upstairs",
-  noteHint: 'It shows on the event and in the Activity of everyone going.',
-  sendNote: 'Send note',
-  removeNote: 'Remove note',
-  noteSent: 'Note sent',
-  noteRemoved: 'Note removed',
 
   cancel: 'Cancel event',
   cancelTitle: 'Cancel this event?',
@@ -130,10 +125,10 @@ export const panelWords = {
   cancelled: (dates) => (dates > 1 ? `${dates} dates cancelled` : 'Event cancelled'),
 
   laterDates: (later) =>
-    `Repeats weekly: ${count(later, 'date follows', 'dates follow')} this one.`,
+    `Repeats weekly: ${counted(later, 'date follows', 'dates follow')} this one.`,
   lastOfSeries: 'This is the last date of a weekly series.',
   runningOut: 'Your weekly series is about to run out.',
-  extend: (weeks) => `Add ${count(weeks, 'more week', 'more weeks')}`,
+  extend: (weeks) => `Add ${counted(weeks, 'more week', 'more weeks')}`,
   extended: 'Series extended',
 
   offline: 'You are offline. Reconnect to manage this event.',

@@ -1,6 +1,5 @@
 import { FRIEND_RETRY_DAYS, MAX_INVITES_AT_ONCE } from '@local-chess/domain';
-
-const counted = (count, one, many) => `${count} ${count === 1 ? one : many}`;
+import { counted } from './counted';
 
 export const PLAYERS_WORDS = {
   title: 'Players',
@@ -8,7 +7,6 @@ export const PLAYERS_WORDS = {
   requestsTab: 'Requests',
   findTab: 'Find',
   searchIn: (city) => `Search players in ${city}`,
-  clearSearch: 'Clear search',
   anyLevel: 'Any level',
   noFriends: 'No friends yet',
   noFriendsHint: 'Search for players in your city, or add the people you meet at the board.',
@@ -59,7 +57,7 @@ export const FRIENDSHIP_WORDS = {
 export const PROFILE_WORDS = {
   title: 'Player',
   myTitle: 'Profile',
-  hosted: (count) => (count ? `Hosted ${counted(count, 'meetup', 'meetups')}` : null),
+  hosted: (count) => (count ? `Hosted ${counted(count, 'meetup')}` : null),
   mutualEvents: 'Mutual events',
   noMutualEvents: 'Meetups that you both attend or host will show here.',
   mutualFriends: 'Friends in common',
@@ -75,7 +73,7 @@ export const PROFILE_WORDS = {
   shareFailed: (url) => `Could not share. The link is ${url}`,
   settings: 'Settings',
   edit: 'Edit profile',
-  suspended: 'Your account is suspended. You can browse, but not post or RSVP.',
+  suspended: 'Your account is suspended. You can browse, but not post, RSVP or message.',
   name: 'Display name',
   nameHint: 'Other players see this name, your level and your city.',
   skill: 'Skill level',
@@ -97,8 +95,8 @@ export const INVITE_WORDS = {
   going: 'Going',
   hosting: 'Host',
   invited: 'Invited',
-  send: (count) => (count ? `Invite ${counted(count, 'friend', 'friends')}` : 'Choose friends'),
-  sent: (count) => `${counted(count, 'invitation', 'invitations')} sent`,
+  send: (count) => (count ? `Invite ${counted(count, 'friend')}` : 'Choose friends'),
+  sent: (count) => `${counted(count, 'invitation')} sent`,
   noFriendsHint: 'Anyone with the link can open this meetup and join it.',
   tooMany: `Invite up to ${MAX_INVITES_AT_ONCE} friends at a time.`,
   shareInstead: 'Share the link',

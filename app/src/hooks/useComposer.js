@@ -1,32 +1,16 @@
 import { messageText } from '@local-chess/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { chatChannel } from '../services/chat/channel';
 import { sendMessage } from '../services/chat/delivery';
 import { askForPushPermission } from '../services/push';
 import { setDraft, useOutbox } from '../stores/outbox';
+import { useSecondsUntil } from './useSecondsUntil';
 import { TYPING_SHOWN_MS, useChatConnected } from './useThreadPresence';
-
-/** Whole seconds until the server takes messages again. */
-function usePauseLeft() {
-  const pausedUntil = useOutbox((state) => state.pausedUntil);
-  const [seconds, setSeconds] = useState(0);
-  useEffect(() => {
-    let timer;
-    function tick() {
-      const left = Math.max(0, pausedUntil - Date.now());
-      setSeconds(Math.ceil(left / 1000));
-      if (left) timer = setTimeout(tick, left % 1000 || 1000);
-    }
-    tick();
-    return () => clearTimeout(timer);
-  }, [pausedUntil]);
-  return seconds;
-}
 
 export function useComposer(to, conversationId) {
   const draft = useOutbox((state) => state.drafts[to] ?? '');
   const isConnected = useChatConnected();
-  const pauseLeft = usePauseLeft();
+  const pauseLeft = useSecondsUntil(useOutbox((state) => state.pausedUntil));
   const typedAt = useRef(0);
   const isOpen = isConnected && pauseLeft === 0;
 

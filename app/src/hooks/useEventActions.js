@@ -33,6 +33,8 @@ export function useEventActions(event) {
     share: () => shareLink(words.shareText(event), `/e/${event.id}`),
     addToCalendar: () => calendar.mutate(),
     isAddingToCalendar: calendar.isPending,
-    showDirections: () => openDirections(event.directions).catch(copyPosition),
+    // A list's copy of an event has no directions.
+    showDirections: () =>
+      event.directions ? openDirections(event.directions).catch(copyPosition) : copyPosition(),
   };
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { socket } from '../services/socket';
 import { syncReminders } from '../services/syncReminders';
 import { eventKey } from './useEvent';
+import { useFrame } from './useFrame';
 import { MY_EVENTS_KEY } from './useMyEvents';
 
 const holdsEvent = (cached, eventId) =>
@@ -22,28 +23,12 @@ function refresh(queryClient, eventId) {
   syncReminders(eventId);
 }
 
-function listen(queryClient) {
-  syncReminders();
-  const stops = [
-    socket.onReady(() => syncReminders()),
-    socket.onFrame(
-      ({ type, eventId }) => type === 'event:changed' && refresh(queryClient, eventId),
-    ),
-  ];
-  return () => stops.forEach((stop) => stop());
-}
-
-// Any screen may be the first to open, from a link, so each asks and they share one listener.
-let askers = 0;
-let stopListening;
-
-/** Keeps cached events and the phone's reminders up with the server, while mounted. */
+/** Keeps cached events and the phone's reminders up with the server. Mount it once, signed in. */
 export function useEventUpdates() {
   const queryClient = useQueryClient();
+  useFrame('event:changed', ({ eventId }) => refresh(queryClient, eventId));
   useEffect(() => {
-    if (askers++ === 0) stopListening = listen(queryClient);
-    return () => {
-      if (--askers === 0) stopListening();
-    };
-  }, [queryClient]);
+    syncReminders();
+    return socket.onReady(() => syncReminders());
+  }, []);
 }

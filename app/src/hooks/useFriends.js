@@ -5,7 +5,7 @@ import { useFrame } from './useFrame';
 const FRIENDS_KEY = ['players', 'friends'];
 
 /** Friendships and blocks colour player lists and events alike. Resolves once players are fresh. */
-export function refreshPeople(queryClient) {
+function refreshPeople(queryClient) {
   queryClient.invalidateQueries({ queryKey: ['events'] });
   return queryClient.invalidateQueries({ queryKey: ['players'] });
 }

@@ -76,6 +76,7 @@ async function confirmMove(id, changes, scope) {
     title: moveWords.title(moves),
     message: moveWords.message(reach),
     confirmLabel: moveWords.confirm,
+    cancelLabel: moveWords.decline,
   });
 }
 

@@ -2,6 +2,7 @@ import { focusManager, useIsRestoring, useQueryClient } from '@tanstack/react-qu
 import { useEffect } from 'react';
 import { socket } from '../services/socket';
 import { ME_KEY } from './useAccount';
+import { useEventUpdates } from './useEventUpdates';
 import { useFrame } from './useFrame';
 import { useOnline } from './useOnline';
 
@@ -11,6 +12,7 @@ export function useLiveConnection() {
   const isRestoring = useIsRestoring();
   const isOnline = useOnline();
 
+  useEventUpdates();
   useFrame('account:changed', () => queryClient.invalidateQueries({ queryKey: ME_KEY }));
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import {
 import { askForPushPermission } from '../services/push';
 import { cancelReminder } from '../services/reminders';
 import { toast } from '../stores/overlays';
-import { isPlanned, seatsAfter } from '../utils/plans';
+import { holdsSeat, seatsAfter } from '../utils/plans';
 import { useMe } from './useAccount';
 import { eventKey, storeEvent } from './useEvent';
 import { MY_EVENTS_KEY } from './useMyEvents';
@@ -23,8 +23,7 @@ function useRsvpObstacle(event) {
   const now = useNow();
   const isOnline = useOnline();
   const isSuspended = useMe().data?.status === 'suspended';
-  const mayLeave = event.isGoing && isPlanned(event, now);
-  const refusal = mayLeave
+  const refusal = holdsSeat(event, now)
     ? null
     : rsvpRefusal({ state: stateNow(event, now), wasRemoved: event.wasRemoved, isSuspended });
   if (refusal) return { refusal, obstacle: RSVP_REFUSALS[refusal] };

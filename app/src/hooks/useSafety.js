@@ -1,27 +1,38 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { blockPlayer, fetchBlockedPlayers, sendReport, unblockPlayer } from '../services/safety';
 import { eventKey } from './useEvent';
-import { refreshPeople } from './useFriends';
 
-export function useBlockedPlayers() {
-  return useQuery({ queryKey: ['players', 'blocked'], queryFn: fetchBlockedPlayers });
-}
+const blockedQuery = {
+  queryKey: ['players', 'blocked'],
+  queryFn: fetchBlockedPlayers,
+  meta: { persist: true },
+};
 
-export function useBlock() {
+export const useBlockedPlayers = () => useQuery(blockedQuery);
+
+/** Whether the signed-in player has blocked this one. A block the other way is never revealed. */
+export const useHasBlocked = (playerId) =>
+  useQuery({ ...blockedQuery, select: (players) => players.some(({ id }) => id === playerId) })
+    .data ?? false;
+
+function useBlockChange(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: blockPlayer,
-    onSuccess: () => {
-      // A block reaches lists, events and the activity feed, so nothing cached is trusted.
-      queryClient.invalidateQueries();
-    },
+    mutationFn,
+    // A block reaches lists, events, threads and the activity feed, so nothing cached is trusted.
+    onSuccess: () => void queryClient.invalidateQueries(),
   });
 }
 
-export function useUnblock() {
-  const queryClient = useQueryClient();
-  return useMutation({ mutationFn: unblockPlayer, onSuccess: () => refreshPeople(queryClient) });
-}
+export const useBlock = () => useBlockChange(blockPlayer);
+export const useUnblock = () => useBlockChange(unblockPlayer);
+
+/** The text of a reported message, from its thread. It is kept out of the route and its address. */
+export const useReportedText = ({ targetType, targetId }) =>
+  useQueryClient()
+    .getQueriesData({ queryKey: ['chat', 'history'] })
+    .flatMap(([, history]) => (targetType === 'message' && history?.messages) || [])
+    .find(({ id }) => id === targetId)?.text;
 
 /** The player that a report is about. An event is reported from its screen, so it is cached. */
 export function useReportedPlayerId({ targetType, targetId, userId }) {

@@ -10,24 +10,36 @@ import { threadRows } from '../utils/threadRows';
 
 const NONE = [];
 
+const threadQuery = (userId) => ({
+  queryKey: threadKey(userId),
+  queryFn: ({ signal }) => fetchThread(userId, signal),
+  staleTime: 0,
+  meta: { persist: true },
+});
+
+const historyQuery = (queryClient, conversationId, otherId) => ({
+  queryKey: historyKey(conversationId),
+  queryFn: () => catchUp(queryClient, conversationId, otherId),
+  enabled: Boolean(conversationId),
+  staleTime: 0,
+  meta: { persist: true },
+});
+
 /** `{with, conversation, refusal}`: the other player, any conversation, and what forbids writing. */
-export const useThread = (userId) =>
-  useQuery({
-    queryKey: threadKey(userId),
-    queryFn: ({ signal }) => fetchThread(userId, signal),
-    staleTime: 0,
-    meta: { persist: true },
-  });
+export const useThread = (userId) => useQuery(threadQuery(userId));
+
+/** Saves a conversation of the inbox on the device, unless its last message is there already. */
+export function keepThread(queryClient, { id, with: other, lastMessage }) {
+  const hasThread = queryClient.getQueryData(threadKey(other.id));
+  const newest = queryClient.getQueryData(historyKey(id))?.messages[0];
+  if (hasThread && newest?.seq >= lastMessage.seq) return;
+  queryClient.prefetchQuery(threadQuery(other.id));
+  queryClient.prefetchQuery(historyQuery(queryClient, id, other.id));
+}
 
 export function useThreadMessages(otherId, conversationId) {
   const queryClient = useQueryClient();
-  const query = useQuery({
-    queryKey: historyKey(conversationId),
-    queryFn: () => catchUp(queryClient, conversationId, otherId),
-    enabled: Boolean(conversationId),
-    staleTime: 0,
-    meta: { persist: true },
-  });
+  const query = useQuery(historyQuery(queryClient, conversationId, otherId));
   const older = useMutation({ mutationFn: () => loadOlder(queryClient, conversationId) });
   const outbox = useOutbox((state) => state.unsent);
   const messages = query.data?.messages ?? NONE;

@@ -1,4 +1,5 @@
 import { HEARTBEAT_MS, SOCKET_CLOSE } from '@local-chess/domain';
+import { createListeners } from '../utils/listeners';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
@@ -8,13 +9,6 @@ export function reconnectDelay(failures, random = Math.random) {
   const ceiling = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures);
   return (ceiling * (1 + random())) / 2;
 }
-
-const subscribeTo = (listeners) => (listener) => {
-  listeners.add(listener);
-  return () => {
-    listeners.delete(listener);
-  };
-};
 
 function parseFrame(text) {
   try {
@@ -26,9 +20,9 @@ function parseFrame(text) {
 
 /** A socket that signs itself in and keeps itself connected between `start` and `stop`. */
 export function createSocketClient({ openSocket, getToken, renewToken, onLost }) {
-  const frameListeners = new Set();
-  const readyListeners = new Set();
-  const dropListeners = new Set();
+  const frameListeners = createListeners();
+  const readyListeners = createListeners();
+  const dropListeners = createListeners();
   // One attempt to connect. Callbacks of an attempt that is no longer this one do nothing.
   let link = null;
   let isStarted = false;
@@ -44,7 +38,7 @@ export function createSocketClient({ openSocket, getToken, renewToken, onLost })
     clearTimeout(retryTimer);
     clearInterval(closing?.heartbeat);
     closing?.ws?.close();
-    if (closing?.isReady) dropListeners.forEach((listener) => listener());
+    if (closing?.isReady) dropListeners.emit();
   }
 
   function retryLater() {
@@ -64,11 +58,11 @@ export function createSocketClient({ openSocket, getToken, renewToken, onLost })
     const frame = parseFrame(data);
     link.wasHeard = true;
     if (!frame || frame.type === 'pong') return;
-    if (frame.type !== 'ready') return frameListeners.forEach((listener) => listener(frame));
+    if (frame.type !== 'ready') return frameListeners.emit(frame);
     if (link.isReady) return;
     link.isReady = true;
     failures = 0;
-    readyListeners.forEach((listener) => listener());
+    readyListeners.emit();
   }
 
   function authenticate(token) {
@@ -101,10 +95,10 @@ export function createSocketClient({ openSocket, getToken, renewToken, onLost })
   }
 
   return {
-    onFrame: subscribeTo(frameListeners),
+    onFrame: frameListeners.subscribe,
     /** Fires after every connect and reconnect, when frames may have been missed. */
-    onReady: subscribeTo(readyListeners),
-    onDrop: subscribeTo(dropListeners),
+    onReady: readyListeners.subscribe,
+    onDrop: dropListeners.subscribe,
     isReady: () => Boolean(link?.isReady),
 
     /** Says whether the frame left. Nothing is queued while disconnected. */

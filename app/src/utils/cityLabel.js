@@ -1,5 +1,5 @@
-/** What tells a city from its namesakes: "Oregon, US". */
-export const cityContext = ({ name, region, countryCode }) =>
-  [region !== name && region, countryCode].filter(Boolean).join(', ');
+/** What tells a city from its namesakes: "Oregon, United States". */
+export const cityContext = ({ name, region, country, countryCode }) =>
+  [region !== name && region, country ?? countryCode].filter(Boolean).join(', ');
 
 export const cityLabel = (city) => `${city.name}, ${cityContext(city)}`;

@@ -1,9 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@local-chess/domain';
 import { timeWords } from '../constants/commonWords';
+import { printer, reading } from './wallClock';
 
-// A venue's clock reading ('2027-03-30T19:00') is held as if it were UTC and printed in UTC. The
-// device then needs no zone data, and its own clock changes cannot shift the reading.
-const reading = (local) => Date.parse(`${local.slice(0, 16)}:00Z`);
 const dayNumber = (wallMs) => Math.floor(wallMs / DAY_MS);
 const deviceOffset = (instant) => -new Date(instant).getTimezoneOffset() * MINUTE_MS;
 
@@ -13,21 +11,15 @@ function venueOffset({ startAt, startLocal }) {
   );
 }
 
-// Building a formatter is slow, and a list prints hundreds of times.
-function printer(options) {
-  let formatter;
-  return (wallMs) => {
-    formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-    return formatter.format(wallMs);
-  };
-}
-
 const clock = printer({ hour: 'numeric', minute: '2-digit' });
 const shortDay = printer({ weekday: 'short', day: 'numeric', month: 'short' });
 const longDay = printer({ weekday: 'long', day: 'numeric', month: 'long' });
 
 /** "19:00" or "7:00 PM". */
 export const formatClock = (local) => clock(reading(local));
+
+/** An instant on the device's own clock, in the same style. */
+export const formatDeviceClock = (instant) => clock(Date.parse(instant) + deviceOffset(instant));
 
 /** "Tue 30 Mar". */
 export const formatDay = (local) => shortDay(reading(local));

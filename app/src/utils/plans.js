@@ -8,6 +8,10 @@ const startOf = (event) => new Date(event.startAt).getTime();
 export const isPlanned = (event, now) =>
   Boolean(event.isGoing || event.isHost) && isOpenState(stateNow(event, now));
 
+/** Whether there is a seat to give up. A hidden event keeps its seats, as it may come back. */
+export const holdsSeat = (event, now) =>
+  event.isGoing && event.state !== 'cancelled' && now < Date.parse(event.endAt);
+
 export const nextPlan = (events, now) =>
   events.filter((event) => isPlanned(event, now)).sort((a, b) => startOf(a) - startOf(b))[0];
 

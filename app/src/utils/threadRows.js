@@ -2,14 +2,17 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { threadWords as words } from '../constants/chatWords';
+import { formatDeviceClock } from './eventTime';
 import { readMarks } from './history';
 
 const MEETUP_LINK = /https?:\/\/\S+\/e\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\b/;
 
 export const linkedEventId = (text) => text.match(MEETUP_LINK)?.[1] ?? null;
 
-export const messageClock = (sentAt) =>
-  new Date(sentAt).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+/** The text to show where a card, or the word "Meetup", takes the place of the link. */
+export const withoutMeetupLink = (text) => text.replace(MEETUP_LINK, '').trim() || words.meetup;
+
+export const messageClock = formatDeviceClock;
 
 export function messageDay(sentAt, now) {
   const date = new Date(sentAt);

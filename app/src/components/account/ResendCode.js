@@ -1,13 +1,16 @@
+import { MINUTE_MS } from '@local-chess/domain';
+import { useState } from 'react';
 import { signInWords } from '../../constants/accountWords';
-import { useCountdown } from '../../hooks/useCountdown';
+import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useResendCode } from '../../hooks/useSignIn';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 
-const WAIT_SECONDS = 60;
+const aMinuteFromNow = () => Date.now() + MINUTE_MS;
 
 export default function ResendCode({ email }) {
-  const [secondsLeft, restart] = useCountdown(WAIT_SECONDS);
+  const [waitUntil, setWaitUntil] = useState(aMinuteFromNow);
+  const secondsLeft = useSecondsUntil(waitUntil);
   const resend = useResendCode();
   return (
     <>
@@ -18,7 +21,9 @@ export default function ResendCode({ email }) {
         label={secondsLeft > 0 ? signInWords.resendIn(secondsLeft) : signInWords.resend}
         disabled={secondsLeft > 0}
         busy={resend.isPending}
-        onPress={() => resend.mutate({ email }, { onSuccess: restart })}
+        onPress={() =>
+          resend.mutate({ email }, { onSuccess: () => setWaitUntil(aMinuteFromNow()) })
+        }
       />
     </>
   );

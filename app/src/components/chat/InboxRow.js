@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { inboxWords as words } from '../../constants/chatWords';
 import { useNow } from '../../hooks/useNow';
+import { useHasBlocked } from '../../hooks/useSafety';
 import { useOutbox } from '../../stores/outbox';
 import { radius, space, useTheme } from '../../theme';
-import { messageMoment } from '../../utils/threadRows';
+import { messageMoment, withoutMeetupLink } from '../../utils/threadRows';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import CountBadge from '../common/CountBadge';
@@ -15,14 +17,17 @@ function usePreview({ with: other, lastMessage, unread }) {
   const failed = useOutbox((state) =>
     state.unsent.find(({ to, status }) => to === other.id && status === 'failed'),
   );
-  if (unread) return { text: lastMessage.text, tone: 'text' };
+  const hasBlocked = useHasBlocked(other.id);
+  const text = withoutMeetupLink(lastMessage.text);
+  if (hasBlocked) return { text: words.blocked, tone: 'muted' };
+  if (unread) return { text, tone: 'text' };
   if (failed) return { text: words.unsent(failed.text), tone: 'error' };
-  if (draft) return { text: words.draft(draft), tone: 'primary' };
+  if (draft) return { text: words.draft(withoutMeetupLink(draft)), tone: 'primary' };
   const isMine = lastMessage.senderId !== other.id;
-  return { text: isMine ? words.mine(lastMessage.text) : lastMessage.text, tone: 'muted' };
+  return { text: isMine ? words.mine(text) : text, tone: 'muted' };
 }
 
-export default function InboxRow({ conversation }) {
+function InboxRow({ conversation }) {
   const { with: other, lastMessage, unread, isMuted } = conversation;
   const { colors, shadows } = useTheme();
   const navigation = useNavigation();
@@ -71,6 +76,8 @@ export default function InboxRow({ conversation }) {
     </Pressable>
   );
 }
+
+export default memo(InboxRow);
 
 const styles = StyleSheet.create({
   row: {

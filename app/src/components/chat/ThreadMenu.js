@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { threadWords as words } from '../../constants/chatWords';
+import { messagePrivacyWords, threadWords as words } from '../../constants/chatWords';
 import { BLOCK_WORDS, REPORT_WORDS } from '../../constants/safetyWords';
 import { useAskToBlock } from '../../hooks/useAskToBlock';
 import { useOnline } from '../../hooks/useOnline';
+import { useHasBlocked } from '../../hooks/useSafety';
 import { useMute } from '../../hooks/useThread';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
@@ -16,6 +17,7 @@ export default function ThreadMenu({ thread }) {
   const isOnline = useOnline();
   const mute = useMute(thread);
   const askToBlock = useAskToBlock(other);
+  const hasBlocked = useHasBlocked(other.id);
   const close = () => setOpen(false);
 
   const opens = (name, params) => () => {
@@ -35,7 +37,7 @@ export default function ThreadMenu({ thread }) {
             onPress={opens('Player', { id: other.id })}
           />
         )}
-        {conversation ? (
+        {conversation && !hasBlocked ? (
           <Row
             icon={conversation.isMuted ? 'notifications-outline' : 'notifications-off-outline'}
             label={conversation.isMuted ? words.unmute : words.mute}
@@ -49,13 +51,20 @@ export default function ThreadMenu({ thread }) {
           <Row icon="flag-outline" label={REPORT_WORDS.title} onPress={opens('Report', report)} />
         )}
         <Row
-          icon="ban-outline"
-          tone="error"
-          label={BLOCK_WORDS.block}
-          disabled={!isOnline}
-          right={null}
-          onPress={() => askToBlock().then(close)}
+          icon="shield-checkmark-outline"
+          label={messagePrivacyWords.title}
+          onPress={opens('Privacy')}
         />
+        {hasBlocked ? null : (
+          <Row
+            icon="ban-outline"
+            tone="error"
+            label={BLOCK_WORDS.block}
+            disabled={!isOnline}
+            right={null}
+            onPress={() => askToBlock().then(close)}
+          />
+        )}
       </Sheet>
     </>
   );

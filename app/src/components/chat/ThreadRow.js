@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useChatConnected } from '../../hooks/useThreadPresence';
 import { forgetUnsent, transmit } from '../../services/chat/delivery';
 import { space, useTheme } from '../../theme';
-import { linkedEventId, messageDay } from '../../utils/threadRows';
+import { linkedEventId, messageDay, withoutMeetupLink } from '../../utils/threadRows';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import EventCard from '../events/EventCard';
@@ -30,16 +30,21 @@ function DayDivider({ sentAt }) {
   return <Divider label={messageDay(sentAt, useNow())} />;
 }
 
-/** A link to an event that the reader may not see stays a plain link. */
-function LinkedMeetup({ id, isMine }) {
+/** A card takes the link's place. A link to an event that the reader may not see stays as text. */
+function MeetupMessage({ eventId, message, ...bubble }) {
   const { colors } = useTheme();
-  const { data, error } = useEvent(id);
-  if (!data || error?.code === 'not_found') return null;
+  const { data, error } = useEvent(eventId);
+  if (error?.code === 'not_found') return <Bubble message={message} {...bubble} />;
   return (
-    <EventCard
-      event={data}
-      style={[styles.card, { borderColor: colors.border }, isMine && styles.end]}
-    />
+    <>
+      <Bubble message={{ ...message, text: withoutMeetupLink(message.text) }} {...bubble} />
+      {data ? (
+        <EventCard
+          event={data}
+          style={[styles.card, { borderColor: colors.border }, message.isMine && styles.end]}
+        />
+      ) : null}
+    </>
   );
 }
 
@@ -72,12 +77,12 @@ function Failure({ message }) {
 /** One message, with the dividers above it and whatever belongs under it. */
 export default function ThreadRow({ message, otherName, onSelect }) {
   const eventId = linkedEventId(message.text);
+  const bubble = { message, otherName, onPress: () => onSelect(message) };
   return (
     <View style={styles.row}>
       {message.startsDay ? <DayDivider sentAt={message.sentAt} /> : null}
       {message.startsUnread ? <Divider isUnread label={words.unreadMarker} /> : null}
-      <Bubble message={message} otherName={otherName} onPress={() => onSelect(message)} />
-      {eventId ? <LinkedMeetup id={eventId} isMine={message.isMine} /> : null}
+      {eventId ? <MeetupMessage eventId={eventId} {...bubble} /> : <Bubble {...bubble} />}
       {message.status === 'failed' ? <Failure message={message} /> : null}
     </View>
   );

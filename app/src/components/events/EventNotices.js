@@ -19,7 +19,7 @@ export default function EventNotices({ event }) {
 
   return (
     <>
-      {event.changedAt && event.isGoing ? (
+      {event.changedAt && event.isGoing && !event.isHost ? (
         <Banner tone="warning" title={words.moved} message={words.movedTo(event)} />
       ) : null}
       {event.hostNote ? (

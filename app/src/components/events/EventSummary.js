@@ -17,19 +17,21 @@ import StatusPills from './StatusPills';
 
 const words = eventWords.detail;
 
-function Fact({ icon, label, value, hint }) {
+function Fact({ icon, label, value, hint, style }) {
   const { colors } = useTheme();
   return (
-    <View accessible style={[styles.fact, { backgroundColor: colors.fill }]}>
+    <View accessible style={[styles.fact, { backgroundColor: colors.fill }, style]}>
       <View style={styles.factHead}>
         <Icon name={icon} size={18} tone="accent" />
         <AppText variant="caption" tone="muted">
           {label}
         </AppText>
       </View>
-      <AppText variant="smallStrong">{value}</AppText>
+      <AppText selectable variant="smallStrong">
+        {value}
+      </AppText>
       {hint ? (
-        <AppText variant="caption" tone="muted">
+        <AppText selectable variant="caption" tone="muted">
           {hint}
         </AppText>
       ) : null}
@@ -86,6 +88,13 @@ export default function EventSummary({ event }) {
           value={eventWords.card.going(event)}
           hint={hasSeats && eventWords.card.seatsLeft(seatsLeft(event))}
         />
+        <Fact
+          icon="location-outline"
+          label={words.where}
+          value={event.place.name}
+          hint={event.place.address || event.place.cityName}
+          style={styles.wide}
+        />
         <Fact icon={speed.icon} label={words.timeControl} value={speed.label} hint={speed.hint} />
         <Fact icon="stats-chart-outline" label={words.skill} value={skillRangeLabel(event)} />
       </View>
@@ -99,6 +108,7 @@ export default function EventSummary({ event }) {
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   fact: { flexBasis: '40%', flexGrow: 1, gap: 2, padding: 10, borderRadius: radius.field },
+  wide: { flexBasis: '100%' },
   factHead: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   host: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
   grow: { flex: 1 },

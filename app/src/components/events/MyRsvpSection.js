@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { eventWords } from '../../constants/eventWords';
+import { eventWords, noteWords } from '../../constants/eventWords';
 import { useConfig } from '../../hooks/useConfig';
 import { useOnline } from '../../hooks/useOnline';
 import { useRsvpDetails } from '../../hooks/useRsvp';
@@ -7,7 +7,7 @@ import { toast } from '../../stores/overlays';
 import Row from '../common/Row';
 import Section from '../common/Section';
 import SwitchRow from '../common/SwitchRow';
-import RsvpNoteSheet from './RsvpNoteSheet';
+import NoteSheet from './NoteSheet';
 
 const words = eventWords.mine;
 
@@ -27,6 +27,7 @@ function DetailSwitch({ event, field, ...rest }) {
 /** What a player who is going can add to their RSVP. */
 export default function MyRsvpSection({ event }) {
   const [isWriting, setWriting] = useState(false);
+  const details = useRsvpDetails(event.id);
   const isOnline = useOnline();
   const canSendMail = useConfig().data?.canSendMail;
   return (
@@ -44,13 +45,20 @@ export default function MyRsvpSection({ event }) {
       {event.isHost ? null : (
         <Row
           icon="create-outline"
-          label={words.note}
-          hint={event.myRsvp.note || words.noteHint}
+          label={noteWords.toHost.title}
+          hint={event.myRsvp.note || noteWords.toHost.hint}
           disabled={!isOnline}
           onPress={() => setWriting(true)}
         />
       )}
-      {isWriting ? <RsvpNoteSheet event={event} onClose={() => setWriting(false)} /> : null}
+      {isWriting ? (
+        <NoteSheet
+          words={noteWords.toHost}
+          note={event.myRsvp.note}
+          onSave={(note) => details.mutateAsync({ note })}
+          onClose={() => setWriting(false)}
+        />
+      ) : null}
     </Section>
   );
 }

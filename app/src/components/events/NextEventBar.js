@@ -2,7 +2,7 @@ import { isUnderWay } from '@local-chess/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { eventWords } from '../../constants/eventWords';
-import { useEventUpdates } from '../../hooks/useEventUpdates';
+import { useEvent } from '../../hooks/useEvent';
 import { useNextEvent } from '../../hooks/useMyEvents';
 import { useNow } from '../../hooks/useNow';
 import { space, TOUCH_TARGET, useTheme } from '../../theme';
@@ -13,14 +13,13 @@ import Icon from '../common/Icon';
 
 const words = eventWords.myEvents;
 
-/** The player's next event, one tap away. With none, it draws nothing. */
-export default function NextEventBar({ style }) {
+function Bar({ event, style }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const now = useNow();
-  const event = useNextEvent();
-  useEventUpdates();
-  if (!event) return null;
+  // Loaded ahead, so that its directions and attendees are there when the signal is not.
+  useEvent(event.id);
+
   const when = isUnderWay(event, now) ? eventWords.status.onNow : formatStart(event, now);
   const line = [words.next, when, event.changedAt && eventWords.status.changed];
 
@@ -50,6 +49,12 @@ export default function NextEventBar({ style }) {
       />
     </View>
   );
+}
+
+/** The player's next event, one tap away. With none, it draws nothing. */
+export default function NextEventBar({ style }) {
+  const event = useNextEvent();
+  return event ? <Bar event={event} style={style} /> : null;
 }
 
 const styles = StyleSheet.create({

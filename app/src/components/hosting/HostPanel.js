@@ -2,32 +2,35 @@ import { isOpenState, stateNow } from '@local-chess/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { noteWords } from '../../constants/eventWords';
 import { panelWords as words } from '../../constants/hostingWords';
-import { useHostingObstacle } from '../../hooks/useHosting';
+import { useHostingObstacle, useHostNote } from '../../hooks/useHosting';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Section from '../common/Section';
+import NoteSheet from '../events/NoteSheet';
 import CancelSheet from './CancelSheet';
-import NoteSheet from './NoteSheet';
 import SeriesNotice from './SeriesNotice';
 
 const Action = (props) => <Button compact variant="tinted" style={styles.action} {...props} />;
 
-/** What a host can do with their event. For anyone else it draws nothing. */
+/** What a host can do with their event. */
 export default function HostPanel({ event }) {
   const navigation = useNavigation();
   const now = useNow();
   const obstacle = useHostingObstacle();
+  const note = useHostNote(event.id);
   const [sheet, setSheet] = useState(null);
   const state = stateNow(event, now);
   const isOpen = isOpenState(state);
-  const canCopy = event.type === 'meetup' && state !== 'hidden';
+  // A copy lands a week later, where a running series already has a date.
+  const canCopy = event.type === 'meetup' && !event.series?.laterCount;
   const isHeldBack = Boolean(obstacle);
   const closeSheet = () => setSheet(null);
 
-  if (!event.isHost || !(isOpen || canCopy)) return null;
+  if (!isOpen && !canCopy) return null;
   return (
     <Section title={words.heading} icon="megaphone-outline">
       <Banner tone="warning" message={words[obstacle]} />
@@ -69,7 +72,14 @@ export default function HostPanel({ event }) {
       {event.series && state !== 'cancelled' ? (
         <SeriesNotice event={event} now={now} disabled={isHeldBack} />
       ) : null}
-      <NoteSheet event={event} visible={sheet === 'note'} onClose={closeSheet} />
+      {sheet === 'note' ? (
+        <NoteSheet
+          words={noteWords.fromHost}
+          note={event.hostNote}
+          onSave={note.mutateAsync}
+          onClose={closeSheet}
+        />
+      ) : null}
       <CancelSheet event={event} visible={sheet === 'cancel'} onClose={closeSheet} />
     </Section>
   );

@@ -3,12 +3,12 @@ import { useController } from 'react-hook-form';
 import { formWords as words } from '../../constants/hostingWords';
 import Button from '../common/Button';
 import FieldNote from '../common/FieldNote';
-import TextField from '../common/TextField';
+import SearchField from '../search/SearchField';
 import VenueRow from './VenueRow';
 import VenueSuggestions from './VenueSuggestions';
 
 /** A search for a venue, which folds into the chosen one. */
-export default function VenueField({ control, city }) {
+export default function VenueField({ control, city, onDropPin }) {
   const [text, setText] = useState('');
   const {
     field: { ref, value: venue, onChange },
@@ -33,18 +33,20 @@ export default function VenueField({ control, city }) {
   }
   return (
     <>
-      <TextField
+      <SearchField
         ref={ref}
-        icon="search"
         label={words.searchLabel}
         placeholder={words.searchExample}
-        autoCorrect={false}
-        enterKeyHint="search"
         value={text}
-        onChangeText={setText}
+        onChange={setText}
         error={error?.message}
       />
-      <VenueSuggestions text={text} city={city} onChoose={onChange} />
+      <VenueSuggestions
+        text={text}
+        city={city}
+        onChoose={onChange}
+        onDropPin={() => onDropPin(text.trim())}
+      />
     </>
   );
 }

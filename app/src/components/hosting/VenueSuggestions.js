@@ -1,10 +1,11 @@
-import { LENGTHS, foldText } from '@local-chess/domain';
+import { foldText } from '@local-chess/domain';
 import { Keyboard, View } from 'react-native';
 import { formWords as words } from '../../constants/hostingWords';
 import { useRecentVenues } from '../../hooks/useHosting';
 import { usePlaceSearch } from '../../hooks/usePlaces';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
+import Button from '../common/Button';
 import VenueRow from './VenueRow';
 
 // Before anything is typed the lists stay short, so that the rest of the form is in reach.
@@ -33,7 +34,7 @@ function VenueGroup({ heading, icon, venues, onChoose }) {
   );
 }
 
-function SearchStatus({ search, isEmpty }) {
+function SearchStatus({ search, isEmpty, noneFound }) {
   if (search.isError) {
     return (
       <Banner
@@ -45,7 +46,7 @@ function SearchStatus({ search, isEmpty }) {
     );
   }
   if (!isEmpty) return null;
-  const status = { fetching: words.searching, paused: words.searchOffline, idle: words.noVenues };
+  const status = { fetching: words.searching, paused: words.searchOffline, idle: noneFound };
   return (
     <AppText role="status" variant="small" tone="muted">
       {status[search.fetchStatus]}
@@ -54,11 +55,11 @@ function SearchStatus({ search, isEmpty }) {
 }
 
 /** The host's own recent venues first, then what the search finds near their city. */
-export default function VenueSuggestions({ text, city, onChoose }) {
+export default function VenueSuggestions({ text, city, onChoose, onDropPin }) {
   const wanted = foldText(text);
   const most = wanted ? SHOWN.searching : SHOWN.browsing;
   const search = usePlaceSearch({
-    q: [...text].slice(0, LENGTHS.query.max).join(''),
+    q: text,
     kind: 'venue',
     near: city,
   });
@@ -68,6 +69,7 @@ export default function VenueSuggestions({ text, city, onChoose }) {
   const found = (search.data ?? [])
     .filter((venue) => !recent.some(({ id }) => id === venue.id))
     .slice(0, most);
+  const isEmpty = recent.length + found.length === 0;
 
   return (
     <>
@@ -83,7 +85,14 @@ export default function VenueSuggestions({ text, city, onChoose }) {
         venues={found}
         onChoose={onChoose}
       />
-      <SearchStatus search={search} isEmpty={recent.length + found.length === 0} />
+      <SearchStatus
+        search={search}
+        isEmpty={isEmpty}
+        noneFound={wanted ? words.noVenues : words.noVenuesYet(city.name)}
+      />
+      {wanted || isEmpty ? (
+        <Button compact variant="tinted" icon="add" label={words.addVenue} onPress={onDropPin} />
+      ) : null}
     </>
   );
 }

@@ -1,13 +1,12 @@
-import { LENGTHS } from '@local-chess/domain';
 import { useState } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { placeWords } from '../../constants/placeWords';
 import { usePlaceSearch } from '../../hooks/usePlaces';
-import { space, useTheme } from '../../theme';
+import { space } from '../../theme';
 import { cityContext, cityLabel } from '../../utils/cityLabel';
 import Banner from '../common/Banner';
 import Row from '../common/Row';
-import TextField from '../common/TextField';
+import SearchField from '../search/SearchField';
 
 const MOST_SHOWN = 6;
 
@@ -28,7 +27,6 @@ function SearchNotice({ search }) {
 
 /** Finds any city in the world and hands it to `onSelect`. Other props go to the text field. */
 export default function CitySearch({ onSelect, ...fieldProps }) {
-  const { colors } = useTheme();
   const [text, setText] = useState('');
   const search = usePlaceSearch({ q: text, kind: 'city' });
 
@@ -39,25 +37,12 @@ export default function CitySearch({ onSelect, ...fieldProps }) {
 
   return (
     <View style={styles.search}>
-      <TextField
+      <SearchField
         label={placeWords.search}
         placeholder={placeWords.searchExample}
-        icon="search"
         value={text}
-        onChangeText={setText}
-        maxLength={LENGTHS.query.max}
-        autoCorrect={false}
-        autoComplete="off"
-        enterKeyHint="search"
-        right={
-          search.isFetching ? (
-            <ActivityIndicator
-              aria-label={placeWords.searching}
-              color={colors.accent}
-              style={styles.spinner}
-            />
-          ) : null
-        }
+        onChange={setText}
+        isBusy={search.isFetching}
         {...fieldProps}
       />
       <SearchNotice search={search} />
@@ -79,6 +64,5 @@ export default function CitySearch({ onSelect, ...fieldProps }) {
 
 const styles = StyleSheet.create({
   search: { gap: space.xs },
-  spinner: { marginEnd: space.md },
   result: { paddingHorizontal: 0, paddingVertical: space.xs },
 });

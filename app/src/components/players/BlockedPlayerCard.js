@@ -1,34 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { BLOCK_WORDS as words } from '../../constants/safetyWords';
-import { useOnline } from '../../hooks/useOnline';
-import { useUnblock } from '../../hooks/useSafety';
-import { confirm, toast } from '../../stores/overlays';
 import { space } from '../../theme';
-import Button from '../common/Button';
 import Card from '../common/Card';
 import PlayerSummary from './PlayerSummary';
+import UnblockButton from './UnblockButton';
 
 export default function BlockedPlayerCard({ player }) {
-  const unblock = useUnblock();
-  const isOnline = useOnline();
-
-  async function askAndUnblock() {
-    if (!(await confirm(words.unblockQuestion(player.displayName)))) return;
-    unblock.mutate(player.id, { onError: (error) => toast(error.message) });
-  }
-
   return (
     <Card style={styles.card}>
       <PlayerSummary player={player} />
-      <Button
-        compact
-        variant="outline"
-        label={words.unblock}
-        aria-label={words.unblockSpoken(player.displayName)}
-        busy={unblock.isPending}
-        disabled={!isOnline}
-        onPress={askAndUnblock}
-      />
+      <UnblockButton player={player} />
     </Card>
   );
 }

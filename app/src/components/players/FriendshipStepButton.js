@@ -12,7 +12,14 @@ const LOOKS = {
   unfriend: { variant: 'success', icon: 'people' },
 };
 
-export default function FriendshipStepButton({ player, step, compact = true, style }) {
+/** Beside a name a short label is clear. Elsewhere it is `spelledOut`. */
+export default function FriendshipStepButton({
+  player,
+  step,
+  compact = true,
+  spelledOut = !compact,
+  style,
+}) {
   const change = useFriendshipChange(player.id);
   const isOnline = useOnline();
   const { short, long, spoken, question } = FRIENDSHIP_WORDS[step];
@@ -27,7 +34,7 @@ export default function FriendshipStepButton({ player, step, compact = true, sty
     <Button
       {...LOOKS[step]}
       compact={compact}
-      label={compact ? short : long}
+      label={spelledOut ? long : short}
       aria-label={spoken(player.displayName)}
       busy={change.isPending}
       disabled={!isOnline}

@@ -11,12 +11,11 @@ import StatusView from '../common/StatusView';
 import FriendButton from './FriendButton';
 import PlayerCard from './PlayerCard';
 
-const TYPING_PAUSE_MS = 300;
 const SKILL_FILTERS = [{ value: null, label: words.anyLevel }, ...SKILL_OPTIONS];
 
 export default function PlayerSearchResults({ me, text }) {
   const [skill, setSkill] = useState(null);
-  const q = useSettledValue(text.trim(), TYPING_PAUSE_MS);
+  const q = useSettledValue(text.trim());
   const query = usePlayerSearch({ q, skill, cityId: me.city.id });
   const shareMyLink = useShareProfile(me);
   const isNarrowed = Boolean(q || skill);

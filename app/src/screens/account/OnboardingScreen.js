@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import HomeCityPicker from '../../components/account/HomeCityPicker';
-import SkillChoice from '../../components/account/SkillChoice';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
@@ -13,7 +12,9 @@ import FormField from '../../components/common/FormField';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
+import RadioRows from '../../components/players/RadioRows';
 import { onboardingWords as words, settingsWords } from '../../constants/accountWords';
+import { SKILL_OPTIONS } from '../../constants/chess';
 import { useUpdateMe } from '../../hooks/useAccount';
 import { useSignOut } from '../../hooks/useSignIn';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -77,7 +78,12 @@ export default function OnboardingScreen() {
         )}
       </Card>
       <Section flush title={words.skill}>
-        <SkillChoice value={skill.value} onChange={skill.onChange} />
+        <RadioRows
+          label={words.skill}
+          options={SKILL_OPTIONS}
+          value={skill.value}
+          onChange={skill.onChange}
+        />
       </Section>
       <Button
         variant="text"

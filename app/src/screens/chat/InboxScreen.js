@@ -2,12 +2,12 @@ import { foldText } from '@local-chess/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import InboxRow from '../../components/chat/InboxRow';
-import NameSearch, { SEARCH_PAUSE_MS } from '../../components/chat/NameSearch';
 import IconButton from '../../components/common/IconButton';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import StatusView from '../../components/common/StatusView';
 import OfflineBar from '../../components/places/OfflineBar';
+import SearchField from '../../components/search/SearchField';
 import { inboxWords as words } from '../../constants/chatWords';
 import { useInbox } from '../../hooks/useInbox';
 import { useOnline } from '../../hooks/useOnline';
@@ -17,7 +17,7 @@ import { space } from '../../theme';
 export default function InboxScreen({ navigation }) {
   const [text, setText] = useState('');
   const name = foldText(text);
-  const settledName = useSettledValue(name, SEARCH_PAUSE_MS);
+  const settledName = useSettledValue(name);
   const query = useInbox(useOnline() ? settledName : '');
   // Filtering here too answers at once, and offline.
   const conversations = query.data?.pages
@@ -29,7 +29,7 @@ export default function InboxScreen({ navigation }) {
     <Screen
       title={words.title}
       actions={<IconButton icon="create-outline" label={words.compose} onPress={compose} />}
-      header={<NameSearch label={words.search} value={text} onChange={setText} />}
+      header={<SearchField inHeader label={words.search} value={text} onChange={setText} />}
     >
       <OfflineBar updatedAt={query.dataUpdatedAt} />
       <PagedList

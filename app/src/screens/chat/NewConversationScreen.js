@@ -1,18 +1,20 @@
 import { foldText } from '@local-chess/domain';
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import NameSearch, { SEARCH_PAUSE_MS } from '../../components/chat/NameSearch';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import StatusView from '../../components/common/StatusView';
 import OfflineBar from '../../components/places/OfflineBar';
 import PlayerSummary from '../../components/players/PlayerSummary';
+import SearchField from '../../components/search/SearchField';
 import { inboxWords, recipientWords as words } from '../../constants/chatWords';
+import { PROFILE_WORDS } from '../../constants/playerWords';
 import { useMe } from '../../hooks/useAccount';
 import { useFriends } from '../../hooks/useFriends';
 import { useMeetupLink } from '../../hooks/useMeetupLink';
 import { usePlayerSearch } from '../../hooks/usePlayers';
 import { useSettledValue } from '../../hooks/useSettledValue';
+import { useShareProfile } from '../../hooks/useShareLink';
 import { addToDraft } from '../../stores/outbox';
 import { space } from '../../theme';
 
@@ -21,8 +23,9 @@ export default function NewConversationScreen({ route, navigation }) {
   const eventId = route.params?.eventId;
   const { data: me } = useMe();
   const meetupLink = useMeetupLink();
+  const shareMyLink = useShareProfile(me);
   const [text, setText] = useState('');
-  const q = useSettledValue(text.trim(), SEARCH_PAUSE_MS);
+  const q = useSettledValue(text.trim());
   const city = usePlayerSearch({ q, cityId: me.city.id });
   const friends = (useFriends().data?.friends ?? []).filter(({ displayName }) =>
     foldText(displayName).includes(foldText(q)),
@@ -40,7 +43,9 @@ export default function NewConversationScreen({ route, navigation }) {
     <Screen
       back
       title={eventId ? words.sendMeetup : inboxWords.compose}
-      header={<NameSearch label={words.search(me.city.name)} value={text} onChange={setText} />}
+      header={
+        <SearchField inHeader label={words.search(me.city.name)} value={text} onChange={setText} />
+      }
     >
       <OfflineBar />
       <PagedList
@@ -60,6 +65,8 @@ export default function NewConversationScreen({ route, navigation }) {
             icon="people-outline"
             title={q ? words.noMatch : words.nobody}
             hint={words.nobodyHint}
+            actionLabel={PROFILE_WORDS.shareMine}
+            onAction={shareMyLink}
           />
         }
       />

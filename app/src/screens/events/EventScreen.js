@@ -3,13 +3,13 @@ import ClubLink from '../../components/clubs/ClubLink';
 import IconButton from '../../components/common/IconButton';
 import QueryView from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
-import StatusView from '../../components/common/StatusView';
 import AttendeeList from '../../components/events/AttendeeList';
 import BoardsSection from '../../components/events/BoardsSection';
 import EventActions from '../../components/events/EventActions';
 import EventDescription from '../../components/events/EventDescription';
 import EventNotices from '../../components/events/EventNotices';
 import EventSummary from '../../components/events/EventSummary';
+import GoneEvent from '../../components/events/GoneEvent';
 import MyRsvpSection from '../../components/events/MyRsvpSection';
 import RsvpFooter from '../../components/events/RsvpFooter';
 import VenueSection from '../../components/events/VenueSection';
@@ -19,12 +19,13 @@ import { TYPES } from '../../constants/chess';
 import { eventWords } from '../../constants/eventWords';
 import { useEvent, useWatchEvent } from '../../hooks/useEvent';
 import { useEventActions } from '../../hooks/useEventActions';
-import { useEventUpdates } from '../../hooks/useEventUpdates';
+import { useListedEvent } from '../../hooks/useListedEvent';
 import { useNow } from '../../hooks/useNow';
 
 const words = eventWords.detail;
 
-function LoadedEvent({ event, updatedAt }) {
+/** A list's copy, `listed`, shows at once and offline. The rest joins it when `query` answers. */
+function LoadedEvent({ event, query, listed }) {
   const actions = useEventActions(event);
   const state = stateNow(event, useNow());
   const isOpen = isOpenState(state);
@@ -42,18 +43,24 @@ function LoadedEvent({ event, updatedAt }) {
           onPress={actions.share}
         />
       }
-      header={<OfflineBar updatedAt={updatedAt} />}
+      header={<OfflineBar updatedAt={listed?.updatedAt ?? query.dataUpdatedAt} />}
       footer={hasFooter ? <RsvpFooter event={event} /> : null}
     >
       <EventNotices event={event} />
       <EventSummary event={event} />
-      {event.isHost ? <HostPanel event={event} /> : null}
+      {event.isHost && !listed ? <HostPanel event={event} /> : null}
       {isOpen && event.isGoing && event.myRsvp ? <MyRsvpSection event={event} /> : null}
       <EventDescription text={event.description} />
       {event.clubId ? <ClubLink clubId={event.clubId} /> : null}
       <VenueSection place={event.place} onDirections={actions.showDirections} />
-      <AttendeeList event={event} />
-      {isOpen ? <BoardsSection event={event} /> : null}
+      <QueryView query={query}>
+        {() => (
+          <>
+            <AttendeeList event={event} />
+            {isOpen ? <BoardsSection event={event} /> : null}
+          </>
+        )}
+      </QueryView>
       <EventActions event={event} actions={actions} />
     </Screen>
   );
@@ -63,21 +70,16 @@ export default function EventScreen({ route }) {
   const { id } = route.params;
   const query = useEvent(id);
   useWatchEvent(id);
-  useEventUpdates();
-  // A link with a mangled id is refused as invalid.
-  const isGone =
-    ['not_found', 'invalid'].includes(query.error?.code) || query.data?.state === 'hidden';
+  const listed = useListedEvent(id, { enabled: !query.data });
+  const event = query.data ?? listed?.event;
 
-  if (query.data && !isGone) {
-    return <LoadedEvent key={id} event={query.data} updatedAt={query.dataUpdatedAt} />;
-  }
+  // A link with a mangled id is refused as invalid.
+  if (['not_found', 'invalid'].includes(query.error?.code)) return <GoneEvent />;
+  if (event?.state === 'hidden') return <GoneEvent heldSeat={event.isGoing ? event : null} />;
+  if (event) return <LoadedEvent key={id} event={event} query={query} listed={listed} />;
   return (
     <Screen back title={words.title}>
-      {isGone ? (
-        <StatusView icon="eye-off-outline" title={words.gone} hint={words.goneHint} />
-      ) : (
-        <QueryView query={query}>{() => null}</QueryView>
-      )}
+      <QueryView query={query} />
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import StatusView from '../../components/common/StatusView';
 import EventCard from '../../components/events/EventCard';
 import OfflineBar from '../../components/places/OfflineBar';
 import { eventWords } from '../../constants/eventWords';
-import { useEventUpdates } from '../../hooks/useEventUpdates';
 import { useMyEvents } from '../../hooks/useMyEvents';
 
 const words = eventWords.myEvents;
@@ -16,7 +15,6 @@ const renderEvent = ({ item }) => <EventCard event={item} />;
 export default function MyEventsScreen({ navigation, route }) {
   const list = MY_EVENT_LISTS.includes(route.params?.list) ? route.params.list : 'going';
   const query = useMyEvents(list);
-  useEventUpdates();
   const wayForward =
     list === 'hosting'
       ? { actionLabel: words.post, onAction: () => navigation.navigate('PostMeetup') }

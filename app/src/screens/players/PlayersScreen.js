@@ -1,14 +1,13 @@
-import { LENGTHS } from '@local-chess/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import SegmentTabs from '../../components/common/SegmentTabs';
-import TextField from '../../components/common/TextField';
 import FriendList from '../../components/players/FriendList';
 import OfflineNotice from '../../components/players/OfflineNotice';
 import PlayerSearchResults from '../../components/players/PlayerSearchResults';
 import RequestList from '../../components/players/RequestList';
+import SearchField from '../../components/search/SearchField';
 import { PLAYERS_WORDS as words, PROFILE_WORDS } from '../../constants/playerWords';
 import { useMe } from '../../hooks/useAccount';
 import { useFriends } from '../../hooks/useFriends';
@@ -30,24 +29,12 @@ export default function PlayersScreen() {
 
   const header = (
     <>
-      <TextField
-        hideLabel
-        icon="search"
+      <SearchField
+        inHeader
         label={words.searchIn(me.city.name)}
-        placeholder={words.searchIn(me.city.name)}
         value={text}
-        onChangeText={type}
+        onChange={type}
         onFocus={showSearch}
-        maxLength={LENGTHS.query.max}
-        autoCorrect={false}
-        autoCapitalize="none"
-        returnKeyType="search"
-        right={
-          text ? (
-            <IconButton icon="close" size={20} label={words.clearSearch} onPress={() => type('')} />
-          ) : null
-        }
-        style={styles.search}
       />
       <SegmentTabs
         label={words.title}
@@ -79,6 +66,5 @@ export default function PlayersScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingBottom: space.xs },
   notice: { margin: space.lg, marginBottom: 0 },
 });

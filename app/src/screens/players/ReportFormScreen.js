@@ -16,7 +16,7 @@ import RadioRows from '../../components/players/RadioRows';
 import { BLOCK_WORDS, REPORT_REASONS, REPORT_WORDS as words } from '../../constants/safetyWords';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOnline } from '../../hooks/useOnline';
-import { useBlock, useReport, useReportedPlayerId } from '../../hooks/useSafety';
+import { useBlock, useReport, useReportedPlayerId, useReportedText } from '../../hooks/useSafety';
 import { toast } from '../../stores/overlays';
 
 // The chosen reason is sent in front of the details, and the two share one limit.
@@ -36,6 +36,7 @@ const reportForm = z
 export default function ReportFormScreen({ route, navigation }) {
   const { targetType, targetId, name } = route.params;
   const blockableId = useReportedPlayerId(route.params);
+  const reportedText = useReportedText(route.params);
   const report = useReport();
   const block = useBlock();
   const isOnline = useOnline();
@@ -81,6 +82,13 @@ export default function ReportFormScreen({ route, navigation }) {
 
   return (
     <Screen back scroll title={words.heading(name)} footer={footer}>
+      {reportedText ? (
+        <Banner
+          icon="chatbubble-outline"
+          title={words.quote(reportedText)}
+          message={words.onlyThisMessage}
+        />
+      ) : null}
       <Section flush title={words.reason}>
         <Controller
           control={control}

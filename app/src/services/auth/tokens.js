@@ -1,20 +1,16 @@
 import { connectionWords } from '../../constants/connectionWords';
+import { createListeners } from '../../utils/listeners';
 import { ApiError } from '../transport';
 import { authService } from './authService';
 import { tokenStore } from './tokenStore';
 
 let tokens = null;
 let renewal = null;
-const renewedListeners = new Set();
-const refusedListeners = new Set();
+const renewedListeners = createListeners();
+const refusedListeners = createListeners();
 
-const subscribeTo = (listeners) => (listener) => {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-};
-
-export const onTokenRenewed = subscribeTo(renewedListeners);
-export const onTokenRefused = subscribeTo(refusedListeners);
+export const onTokenRenewed = renewedListeners.subscribe;
+export const onTokenRefused = refusedListeners.subscribe;
 
 const signedOut = () =>
   new ApiError({ code: 'unauthorized', status: 401, message: connectionWords.signedOut });
@@ -28,7 +24,7 @@ export async function loadTokens() {
 export async function adoptTokens({ accessToken, refreshToken }) {
   tokens = { accessToken, refreshToken };
   await tokenStore.save(tokens);
-  renewedListeners.forEach((listener) => listener(accessToken));
+  renewedListeners.emit(accessToken);
 }
 
 /** Forgets the tokens and returns them, so that the server can be asked to end them too. */
@@ -49,7 +45,7 @@ async function refresh() {
   } catch (error) {
     // Only a refusal ends the sign-in. A lost network or a failing server does not.
     if (error.status !== 401 && error.status !== 400) throw error;
-    if (tokens === used) refusedListeners.forEach((listener) => listener());
+    if (tokens === used) refusedListeners.emit();
     throw signedOut();
   }
   if (!tokens) throw signedOut();

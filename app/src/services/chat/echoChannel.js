@@ -1,14 +1,10 @@
+import { createListeners } from '../../utils/listeners';
+
 /** The stand-in channel: with no server, it answers each `message:send` with its `message:new`. */
 export function createEchoChannel(senderId) {
-  const listeners = { frame: new Set(), ready: new Set(), drop: new Set() };
+  const listeners = { frame: createListeners(), ready: createListeners(), drop: createListeners() };
   const stored = new Map();
   let isReady = true;
-
-  const on = (kind) => (listener) => {
-    listeners[kind].add(listener);
-    return () => void listeners[kind].delete(listener);
-  };
-  const emit = (kind, value) => listeners[kind].forEach((listener) => listener(value));
 
   function store({ id, to, text }) {
     const conversationId = `with-${to}`;
@@ -19,16 +15,17 @@ export function createEchoChannel(senderId) {
   }
 
   return {
-    onFrame: on('frame'),
-    onReady: on('ready'),
-    onDrop: on('drop'),
+    onFrame: listeners.frame.subscribe,
+    onReady: listeners.ready.subscribe,
+    onDrop: listeners.drop.subscribe,
     isReady: () => isReady,
 
     send(frame) {
       if (!isReady || frame.type !== 'message:send') return isReady;
       if (!stored.has(frame.id)) store(frame);
       setTimeout(
-        () => isReady && emit('frame', { type: 'message:new', message: stored.get(frame.id) }),
+        () =>
+          isReady && listeners.frame.emit({ type: 'message:new', message: stored.get(frame.id) }),
       );
       return true;
     },
@@ -36,12 +33,12 @@ export function createEchoChannel(senderId) {
     /** Loses the connection, and any answer still on its way. */
     drop() {
       isReady = false;
-      emit('drop');
+      listeners.drop.emit();
     },
 
     reconnect() {
       isReady = true;
-      emit('ready');
+      listeners.ready.emit();
     },
   };
 }

@@ -1,8 +1,9 @@
 import { dismissToast, toast } from '../../stores/overlays';
+import { createListeners } from '../../utils/listeners';
 import { alertFor, tapDataOf } from '../../utils/notices';
 import { onSignOut } from '../deviceStore';
 
-const tapHandlers = new Set();
+const tapHandlers = createListeners();
 
 // A banner names the player's friends and plans, so it must not outlast their sign-in.
 onSignOut(dismissToast);
@@ -15,12 +16,9 @@ export const bannerPresenter = {
 
   async show(notice) {
     const { icon, title, body } = alertFor(notice);
-    const onPress = () => tapHandlers.forEach((handler) => handler(tapDataOf(notice)));
+    const onPress = () => tapHandlers.emit(tapDataOf(notice));
     toast(body ?? title, { icon, title: body ? title : undefined, onPress });
   },
 
-  onTap(handler) {
-    tapHandlers.add(handler);
-    return () => tapHandlers.delete(handler);
-  },
+  onTap: tapHandlers.subscribe,
 };

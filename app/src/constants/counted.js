@@ -1,0 +1,2 @@
+/** "1 seat", "2 seats". */
+export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;

@@ -1,0 +1,1 @@
+export const searchWords = { busy: 'Searching', clear: 'Clear search' };

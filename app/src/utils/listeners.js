@@ -1,0 +1,11 @@
+/** A set of listeners. `subscribe` returns the function that unsubscribes. */
+export function createListeners() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}
