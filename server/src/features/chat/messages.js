@@ -1,14 +1,14 @@
 import { messageRefusal } from '@local-chess/domain';
 import { toIso } from '../../shapes.js';
 
-export const asMessage = ({ id, conversationId, seq, senderId, text, sentAt, readAt }) => ({
-  id,
-  conversationId,
-  seq,
-  senderId,
-  text,
-  sentAt: toIso(sentAt),
-  readAt: toIso(readAt),
+export const asMessage = (row) => ({
+  id: row.id,
+  conversationId: row.conversationId,
+  seq: row.seq,
+  senderId: row.senderId,
+  text: row.isHidden ? 'A moderator hid this message.' : row.text,
+  sentAt: toIso(row.sentAt),
+  readAt: toIso(row.readAt),
 });
 
 export const refusalTo = (sender, recipient) =>

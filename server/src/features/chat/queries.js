@@ -119,6 +119,14 @@ export const messagesById = prepared((db, ids) =>
   db.selectFrom('messages').selectAll().where('id', 'in', ids),
 );
 
+export const markHidden = (tx, id, isHidden) =>
+  tx
+    .updateTable('messages')
+    .set({ isHidden: +isHidden })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
 export const insertMessages = prepared((tx, rows) =>
   insertRows(tx, 'messages', rows, {
     id: 'text',

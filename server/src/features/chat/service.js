@@ -76,6 +76,13 @@ export function createChat(parts) {
       if (message?.recipientId !== viewer.id) throw notFound('message');
     },
 
+    async setHidden(tx, messageId, isHidden) {
+      const row = await queries.markHidden(tx, messageId, isHidden);
+      if (!row) throw notFound('message');
+      const frame = { type: 'message:changed', message: asMessage(row) };
+      bus.send(tx, [topics.user(row.senderId), topics.user(row.recipientId)], frame);
+    },
+
     setMuted: async (user, conversationId, isMuted) =>
       queries.updateThread(db, await requireThread(user.id, conversationId), { isMuted: +isMuted }),
 

@@ -50,15 +50,18 @@ export function createPosting({ transact, clock, quotas, players, places, announ
     endAt: startAt + event.endAt - event.startAt,
   });
 
-  async function publish(tx, host, dates, hostIsPlaying) {
-    const createdAt = clock.now();
-    await quotas.spend(
+  const spendPost = (tx, userId) =>
+    quotas.spend(
       tx,
-      host.id,
+      userId,
       'posts',
       QUOTAS.posts,
       `You can post ${QUOTAS.posts.max} times a day.`,
     );
+
+  async function publish(tx, host, dates, hostIsPlaying) {
+    const createdAt = clock.now();
+    await spendPost(tx, host.id);
     await queries.insertEvents(
       tx,
       dates.map((date) => ({ ...date, goingCount: +hostIsPlaying, createdAt })),
@@ -123,6 +126,7 @@ export function createPosting({ transact, clock, quotas, players, places, announ
 
   return {
     postIn,
+    spendPost,
 
     post: (user, input) =>
       transact(async (tx) => {

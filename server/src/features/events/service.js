@@ -29,6 +29,7 @@ export function createEvents(services) {
     join: createSeating(parts),
     post: posting.post,
     postIn: posting.postIn,
+    spendPost: posting.spendPost,
 
     /** Cards hold a player's name, city, level and privacy, so a change to those renews them. */
     async playerChanged(tx, userId) {
