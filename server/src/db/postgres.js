@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { PreparingClient, queryBuilderOn } from './postgresDialect.js';
+import { watchForSilence } from './postgresWatch.js';
 import { named } from './statements.js';
 
 const CHANNEL = 'local_chess';
@@ -78,6 +79,7 @@ export function connectPostgres(connectionString) {
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   const db = queryBuilderOn(pool);
+  const watch = watchForSilence(pool);
   let listener = null;
   let isClosed = false;
 
@@ -102,6 +104,7 @@ export function connectPostgres(connectionString) {
       handlers.onHeard(announced);
     });
     await client.connect();
+    watch(client);
     await client.query(`listen ${CHANNEL}`);
     if (isClosed) return client.end();
     listener = client;

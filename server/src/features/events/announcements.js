@@ -87,7 +87,7 @@ export function createAnnouncements(parts) {
   }
 
   // One job tells one slice of a cell and leaves the next behind, so requests run in between.
-  jobs.handle('nearbyMeetup', async ({ eventId, cells, afterId = '' }) => {
+  jobs.handle('nearbyMeetup', async ({ eventId, cells, afterId = '' }, finish) => {
     const [card] = await cards.find([eventId]);
     if (!isOpen(card)) return;
     const slice = await players.inCell(cells[0], afterId, RECIPIENTS_A_JOB);
@@ -99,6 +99,8 @@ export function createAnnouncements(parts) {
         ? { cells, afterId: slice.at(-1).id }
         : { cells: cells.slice(1) };
     await transact(async (tx) => {
+      // Run twice, a slice would spend its recipients' quota twice.
+      if (!(await finish(tx))) return;
       if (ids.length) await tellNeighbours(tx, card, ids);
       const id = `nearby ${eventId} ${next.cells.length} ${next.afterId}`;
       if (next.cells.length) await jobs.add(tx, 'nearbyMeetup', { eventId, ...next }, { id });
