@@ -15,12 +15,14 @@ function serialize(shape, value) {
   return serializers.get(shape)(value);
 }
 
-/** Writes `{[name]: items, nextCursor}`, reusing the bytes of any item that it has written before. */
-export function pageWriter(name, itemShape) {
+/** Writes `{[name]: items, nextCursor?}`, reusing the bytes of any item that it has written before. */
+export function listWriter(name, itemShape) {
   const written = new WeakMap();
   const comma = Buffer.from(',');
-  return ({ [name]: items, nextCursor }) => {
-    const pieces = [Buffer.from(`{"nextCursor":${JSON.stringify(nextCursor)},"${name}":[`)];
+  return ({ [name]: items, nextCursor }, reply) => {
+    reply.type('application/json; charset=utf-8');
+    const empty = JSON.stringify({ nextCursor, [name]: [] });
+    const pieces = [Buffer.from(empty.slice(0, -']}'.length))];
     for (const item of items) {
       if (!written.has(item)) written.set(item, Buffer.from(serialize(itemShape, item)));
       if (pieces.length > 1) pieces.push(comma);

@@ -12,13 +12,14 @@ import {
 } from '@local-chess/domain';
 import { z } from 'zod';
 import { action, route } from '../../http/routes.js';
-import { pageWriter } from '../../http/schemas.js';
+import { listWriter } from '../../http/schemas.js';
 import { topics } from '../../realtime/bus.js';
 import { idParams, nextCursor, place } from '../../shapes.js';
 import { event, eventDetail, eventInFull, nearbyEvent, pin } from '../../eventShapes.js';
 
 const pageOf = (shape) => z.object({ events: z.array(shape), nextCursor });
-const writeNearby = pageWriter('events', nearbyEvent);
+const writeNearby = listWriter('events', nearbyEvent);
+const writePins = listWriter('pins', pin);
 
 export default function eventRoutes(app, { events, players }) {
   const read = (url, schema, run) =>
@@ -45,11 +46,7 @@ export default function eventRoutes(app, { events, players }) {
       querystring: nearbyQuery.extend(pageQuery.shape),
       gives: pageOf(nearbyEvent),
     },
-    async (viewer, { query }, reply) => {
-      const page = await events.nearby(viewer, query);
-      reply.type('application/json; charset=utf-8');
-      return writeNearby(page);
-    },
+    async (viewer, { query }, reply) => writeNearby(await events.nearby(viewer, query), reply),
   );
   read(
     '/events/pins',
@@ -58,7 +55,7 @@ export default function eventRoutes(app, { events, players }) {
       querystring: nearbyQuery,
       gives: z.object({ pins: z.array(pin) }),
     },
-    (viewer, { query }) => events.pins(viewer, query),
+    async (viewer, { query }, reply) => writePins(await events.pins(viewer, query), reply),
   );
   read(
     '/events/:id',
