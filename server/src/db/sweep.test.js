@@ -76,3 +76,17 @@ test('a backlog goes in slices, and a stop waits for only one', async (t) => {
   await sweep(services);
   assert.equal(await countLeft(), 0);
 });
+
+test('a running server sweeps every hour', async (t) => {
+  const { services, clock } = await startWorld(t);
+  const { db, jobs } = services;
+  await jobs.start();
+  for (const id of ['first hour', 'second hour']) {
+    await db.insertInto('requestCounts').values({ id, hits: 1, expiresAt: clock.now() }).execute();
+    clock.advance(HOUR_MS);
+    // The first call may only join a round that the timer began before the clock moved.
+    await jobs.runDue();
+    await jobs.runDue();
+    assert.deepEqual(await rowsOf(db, 'requestCounts'), []);
+  }
+});
