@@ -3,6 +3,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { CarefulDriver } from './sqliteDriver.js';
 import { RowSet, slotAfterIn } from './statements.js';
 
 class Compiler extends SqliteQueryCompiler {
@@ -42,6 +43,11 @@ class AtomicMigrations extends SqliteAdapter {
 }
 
 class Dialect extends SqliteDialect {
+  constructor(database, file) {
+    super({ database });
+    this.createDriver = () => new CarefulDriver({ database }, file);
+  }
+
   createAdapter() {
     return new AtomicMigrations();
   }
@@ -64,7 +70,7 @@ export function connectSqlite(dataDir) {
   }
   const statements = new LRUCache({ max: 500, memoMethod: (text) => file.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => file.close() };
-  const db = new Kysely({ dialect: new Dialect({ database }) });
+  const db = new Kysely({ dialect: new Dialect(database, file) });
   let hear = () => {};
 
   return {
