@@ -5,6 +5,7 @@ import { startFakeProviders } from '../server/src/testing/fakeProviders.js';
 import { openSocket } from '../server/src/testing/socket.js';
 import { test as base, expect } from './support/fixtures.js';
 import { button, shown } from './support/locators.js';
+import { noteOpenedLinks } from './support/openedLinks.js';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies.
@@ -117,4 +118,47 @@ test('check 12: deleting an account', async ({ server, player, open }) => {
   expect((await ben.get('/users?q=Annika')).players).toEqual([]);
   expect(JSON.stringify(await ben.get('/conversations'))).not.toContain('See you there');
   expect((await ben.get(`/events/${his.id}`)).attendees.map(({ id }) => id)).not.toContain(ann.id);
+});
+
+test('a link is edited, and a wrong new name leaves it as it was', async ({ player, open }) => {
+  const ann = await player();
+  await ann.put('/me/ratings/lichess', { handle: 'fixture_rook42', isPrivate: true });
+  await ann.put('/me/ratings/fide', {
+    handle: '1234567',
+    ratings: { classical: 1900, blitz: 1700 },
+  });
+  const page = await open(ann, '/rating-links');
+
+  await button(page, 'Edit Lichess').click();
+  await page.getByLabel('Lichess username').fill('fixture-nobody');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Not found')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(page.getByText('Blitz 1745')).toBeVisible();
+  await button(page, 'Edit Lichess').click();
+  await page.getByLabel('Lichess username').fill('fixture-newpawn');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Blitz 1384?')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Keep Lichess private' })).toBeChecked();
+
+  await button(page, 'Edit FIDE').click();
+  await expect(page.getByLabel('Classical rating')).toHaveValue('1900');
+  await page.getByLabel('Classical rating').fill('1950');
+  await page.getByLabel('Blitz rating').fill('');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Classical 1950')).toBeVisible();
+  await expect(page.getByText('Blitz 1700')).toHaveCount(0);
+});
+
+test.describe('with terms set', () => {
+  const env = { CONTACT_EMAIL: 'help@example.org', TERMS_URL: 'https://example.org/terms' };
+  test.use({ serverOptions: { env } });
+
+  test('the operator’s rows open their links', async ({ player, open }) => {
+    const page = await open(await player(), '/settings');
+    const opened = await noteOpenedLinks(page);
+    await button(page, /help@example.org/).click();
+    await button(page, /Terms of use/).click();
+    await expect.poll(() => opened).toEqual([`mailto:${env.CONTACT_EMAIL}`, env.TERMS_URL]);
+  });
 });

@@ -12,6 +12,7 @@ export const LENGTHS = {
   description: { min: 0, max: 500 },
   placeName: { min: 1, max: 120 },
   address: { min: 0, max: 200 },
+  credit: { min: 1, max: 200 },
   note: { min: 0, max: 200 },
   message: { min: 1, max: 1000 },
   query: { min: 0, max: 100 },

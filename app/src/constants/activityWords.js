@@ -22,6 +22,8 @@ export const activityWords = {
       ({
         verified: `${title} is verified and on the map`,
         rejected: `A moderator rejected ${title}`,
+        pending: `A moderator is checking ${title} again`,
+        claimReopened: `A moderator is checking your claim to ${title} again`,
         claimApproved: `You now organise ${title}`,
         claimRejected: `Your claim to ${title} was rejected`,
       })[change] ?? `A moderator reviewed ${title}`,

@@ -19,3 +19,9 @@ export const DATA_CREDITS = [
     use: 'Compiled by a language model from general knowledge. Positions are approximate.',
   },
 ];
+
+export const importedCredit = ({ credit, url }) => ({
+  name: credit,
+  use: 'Venues in search.',
+  url,
+});

@@ -8,3 +8,5 @@ export async function searchPlaces({ q, kind, near }, signal) {
 export async function cityAt({ lat, lng }) {
   return (await http.get('/places/reverse', { params: { lat, lng } })).data.city;
 }
+
+export const fetchVenueCredits = () => http.get('/places/credits').then(({ data }) => data.credits);

@@ -8,10 +8,20 @@ const EMPTY = { messages: [] };
 export function withMessages(history = EMPTY, arrivals) {
   const bySeq = new Map(history.messages.map((message) => [message.seq, message]));
   for (const message of arrivals) {
-    if (!bySeq.get(message.seq)?.readAt) bySeq.set(message.seq, message);
+    // A reply can be older than the frame that marked its message read.
+    bySeq.set(message.seq, {
+      ...message,
+      readAt: bySeq.get(message.seq)?.readAt ?? message.readAt,
+    });
   }
   return { ...history, messages: [...bySeq.values()].sort((a, b) => b.seq - a.seq) };
 }
+
+/** Replaces a message only if the history holds it, since adding an old one would leave a hole. */
+export const withChanged = (history, message) =>
+  history.messages.some(({ seq }) => seq === message.seq)
+    ? withMessages(history, [message])
+    : history;
 
 export function withPage(history, { messages, nextCursor }) {
   const merged = withMessages(history, messages);

@@ -3,6 +3,12 @@ import DecisionButton from './DecisionButton';
 import QueueCard from './QueueCard';
 
 const SCREEN_OF = { user: 'Player', event: 'Event', club: 'Club' };
+const TAKEDOWN_OF = { event: 'events/hide', club: 'clubs/reject', message: 'messages/hide' };
+
+const suspendButton = ({ authorId, authorName, authorStatus }) =>
+  authorStatus === 'active' ? (
+    <DecisionButton decision="users/suspend" id={authorId} subject={authorName} />
+  ) : null;
 
 const clubCard = ({ id, name, place, contactPhone, contactWebsite }) => (
   <QueueCard
@@ -38,11 +44,12 @@ function claimCard({ club, player, note }) {
 }
 
 function reportCard(report) {
-  const { targetType, targetId, targetText, authorId, authorName } = report;
+  const { targetType, targetId, targetText, authorName } = report;
   const title = targetText ?? words.removed;
   const screen = targetText && SCREEN_OF[targetType];
-  const takedown = targetText && { event: 'events/hide', club: 'clubs/reject' }[targetType];
-  const author = targetType !== 'user' && authorName && words.by(authorName);
+  const takedown = targetText && TAKEDOWN_OF[targetType];
+  const author = targetType !== 'user' && authorName && words.author(report);
+  const subject = targetType === 'message' ? words.thisMessage : title;
   return (
     <QueueCard
       key={report.id}
@@ -52,37 +59,48 @@ function reportCard(report) {
       lines={[author, report.targetDetail, words.reason(report.reason)]}
       opens={screen && [screen, { id: targetId }]}
     >
-      {takedown ? <DecisionButton decision={takedown} id={targetId} subject={title} /> : null}
-      {authorId ? (
-        <DecisionButton decision="users/suspend" id={authorId} subject={authorName} />
-      ) : null}
+      {takedown ? <DecisionButton decision={takedown} id={targetId} subject={subject} /> : null}
+      {suspendButton(report)}
       <DecisionButton decision="reports/dismiss" id={report.id} subject={title} />
     </QueueCard>
   );
 }
 
-const kindOf = ({ action, targetId }) => `${action.split('/')[0]} ${targetId}`;
+const kindOf = ({ action, targetId, claimantId }) =>
+  [action.split('/')[0], targetId, claimantId].join();
 
 function logCard(entry, index, log) {
+  const { targetId, targetText, claimantId, claimantName, moderatorName } = entry;
   const { done, undoneBy } = DECISIONS[entry.action];
-  const title = entry.targetText ?? words.removed;
+  const title = claimantName
+    ? words.claim(claimantName, targetText)
+    : (targetText ?? words.removed);
   // The log is newest first, and only the decision that still stands can be undone.
   const stands = log.findIndex((other) => kindOf(other) === kindOf(entry)) === index;
+  // The first release logged a decision on a claim without its claimant.
+  const hasTarget = entry.action.startsWith('claims/') ? claimantId : targetText;
   return (
     <QueueCard
       key={entry.id}
       tag={done}
       date={entry.createdAt}
       title={title}
-      lines={[entry.moderatorName && words.by(entry.moderatorName)]}
+      lines={[
+        entry.authorName && words.author(entry),
+        moderatorName && words.decidedBy(moderatorName),
+      ]}
     >
-      {undoneBy && stands && entry.targetText ? (
-        <DecisionButton
-          label={words.undo}
-          decision={undoneBy}
-          id={entry.targetId}
-          subject={title}
-        />
+      {undoneBy && stands && hasTarget ? (
+        <>
+          <DecisionButton
+            label={words.undo}
+            decision={undoneBy}
+            id={targetId}
+            userId={claimantId}
+            subject={title}
+          />
+          {suspendButton(entry)}
+        </>
       ) : null}
     </QueueCard>
   );

@@ -1,4 +1,4 @@
-import { catchUpSeq, withMessages, withPage, withRead } from '../../utils/history';
+import { catchUpSeq, withChanged, withMessages, withPage, withRead } from '../../utils/history';
 import { chatChannel } from './channel';
 import { fetchMessages } from './conversations';
 import { findUnsent, forgetUnsent, noteRefusal, resumeSending } from './delivery';
@@ -47,6 +47,11 @@ export function followChat(queryClient) {
   const handlers = {
     'message:new'({ message }) {
       storeMessage(queryClient, message);
+      refreshInbox();
+    },
+    'message:changed'({ message }) {
+      const key = historyKey(message.conversationId);
+      queryClient.setQueryData(key, (history) => history && withChanged(history, message));
       refreshInbox();
     },
     'message:read'(frame) {

@@ -38,7 +38,14 @@ async function busyPlayer(t) {
   await leaver.post('/reports', { targetType: 'user', targetId: ann.id, reason: MARK });
   await ann.post('/reports', { targetType: 'user', targetId: leaver.id, reason: MARK });
   await ann.post(`/moderation/users/${leaver.id}/unsuspend`);
-  await world.services.chat.send({ id: randomUUID(), senderId: leaver.id, to: ann.id, text: MARK });
+  const messageId = randomUUID();
+  await world.services.chat.send({ id: messageId, senderId: leaver.id, to: ann.id, text: MARK });
+  await ann.post('/reports', { targetType: 'message', targetId: messageId, reason: MARK });
+  await ann.post(`/moderation/messages/${messageId}/hide`);
+  const club = (await ann.post('/clubs', { name: 'Rooks', place: BERLIN_CAFE, hours: [] })).body;
+  await ann.post(`/moderation/clubs/${club.id}/verify`);
+  await leaver.post(`/clubs/${club.id}/claim`, { note: MARK });
+  await ann.post(`/moderation/clubs/${club.id}/claims/${leaver.id}/reject`);
   return { world, leaver, ann, future, anns };
 }
 
@@ -54,8 +61,10 @@ test('deletion cancels their meetups, frees their seats and signs them out', asy
   assert.deepEqual((await ann.get('/users')).body.players, []);
   assert.deepEqual((await ann.get('/conversations')).body.conversations, []);
   assert.deepEqual(
-    (await ann.get('/me/notifications')).body.notifications.map(({ detail }) => detail.change),
-    ['cancelled'],
+    (await ann.get('/me/notifications')).body.notifications
+      .map(({ detail }) => detail.change)
+      .sort(),
+    ['cancelled', 'verified'],
   );
 });
 

@@ -6,11 +6,12 @@ export async function eraseUser(tx, { id, email }) {
     .selectFrom('messages')
     .select('id')
     .where((eb) => eb.or({ senderId: id, recipientId: id }));
-  await tx
-    .deleteFrom('reports')
-    .where((eb) => eb.or([eb('targetId', '=', id), eb('targetId', 'in', messageIds)]))
-    .execute();
-  await tx.deleteFrom('moderationLog').where('targetId', '=', id).execute();
+  for (const table of ['reports', 'moderationLog']) {
+    await tx
+      .deleteFrom(table)
+      .where((eb) => eb.or([eb('targetId', '=', id), eb('targetId', 'in', messageIds)]))
+      .execute();
+  }
   await tx.deleteFrom('quotaUses').where('subject', 'in', [id, email]).execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
   await tx.deleteFrom('jobs').where(containsText('payload', id)).execute();

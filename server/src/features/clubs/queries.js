@@ -76,9 +76,3 @@ export const saveOrganiser = (tx, row) =>
     .values(row)
     .onConflict((conflict) => conflict.columns(['clubId', 'userId']).doUpdateSet(row))
     .execute();
-
-export const deleteOrganiser = (tx, match) =>
-  tx
-    .deleteFrom('organisers')
-    .where((eb) => eb.and(match))
-    .execute();

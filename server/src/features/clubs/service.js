@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  QUOTAS,
   cellOf,
   cellsAround,
   distanceBand,
@@ -10,6 +9,12 @@ import {
 import { conflict, forbidden, notFound } from '../../errors.js';
 import { requireActive } from '../players/service.js';
 import * as queries from './queries.js';
+
+const CLAIM_CHANGES = {
+  active: 'claimApproved',
+  rejected: 'claimRejected',
+  claiming: 'claimReopened',
+};
 
 const organiserIds = (club) =>
   club.people.filter(({ state }) => state === 'active').map(({ userId }) => userId);
@@ -32,8 +37,7 @@ function withIds(rules, earlier) {
 }
 
 export function createClubs(parts) {
-  const { db, transact, clock, jobs, quotas, visibility, players, places, notifications, events } =
-    parts;
+  const { db, transact, clock, jobs, visibility, players, places, notifications, events } = parts;
 
   const lockClub = async (tx, id) =>
     (await queries.loadClubs(tx, (query) => queries.withId(id)(query).forNoKeyUpdate()))[0];
@@ -84,9 +88,9 @@ export function createClubs(parts) {
     contactWebsite,
   });
 
-  async function addOrganiser(tx, clubId, userId) {
-    await queries.saveOrganiser(tx, { clubId, userId, state: 'active', note: '' });
-    await visibility.tiesChanged(tx, [userId]);
+  async function setOrganiser(tx, row) {
+    await queries.saveOrganiser(tx, row);
+    await visibility.tiesChanged(tx, [row.userId]);
   }
 
   const tell = (tx, club, userIds, change) =>
@@ -131,13 +135,7 @@ export function createClubs(parts) {
         const { viewer, club: earlier } = await lockAs(tx, user, id);
         if (earlier && !viewer.organises(id)) throw conflict('This id is taken.');
         if (earlier) return id;
-        await quotas.spend(
-          tx,
-          user.id,
-          'posts',
-          QUOTAS.posts,
-          `You can post ${QUOTAS.posts.max} times a day.`,
-        );
+        await events.spendPost(tx, user.id);
         const place = await places.resolve(tx, user.id, input.place);
         await queries.insertClub(tx, {
           id,
@@ -146,7 +144,7 @@ export function createClubs(parts) {
           createdAt: clock.now(),
         });
         await queries.replaceRules(tx, id, withIds(sessionRules, []));
-        await addOrganiser(tx, id, user.id);
+        await setOrganiser(tx, { clubId: id, userId: user.id, state: 'active' });
         await generate(tx, await lockClub(tx, id));
         return id;
       }),
@@ -212,15 +210,15 @@ export function createClubs(parts) {
       await tell(tx, club, organiserIds(club), verification);
     },
 
-    async reviewClaim(tx, clubId, userId, isApproved) {
+    /** Answers a waiting claim, or with the state `claiming`, takes an answer back. */
+    async reviewClaim(tx, clubId, userId, state) {
       await players.lock(tx, [userId]);
       const club = await lockClub(tx, clubId);
-      if (!club?.people.some((one) => one.userId === userId && one.state === 'claiming'))
+      const claim = club?.people.find((one) => one.userId === userId);
+      if (!claim || (claim.state === 'claiming') === (state === 'claiming'))
         throw notFound('claim');
-      await (isApproved
-        ? addOrganiser(tx, clubId, userId)
-        : queries.deleteOrganiser(tx, { clubId, userId }));
-      await tell(tx, club, [userId], isApproved ? 'claimApproved' : 'claimRejected');
+      await setOrganiser(tx, { clubId, userId, state });
+      await tell(tx, club, [userId], CLAIM_CHANGES[state]);
     },
 
     /** Stops the sessions of clubs that a leaving player ran alone. Returns the ids of the others. */

@@ -26,6 +26,7 @@ export const openReports = (db) =>
       'reports.createdAt',
       'users.id as authorId',
       'displayName as authorName',
+      'users.status as authorStatus',
       'events.description as targetDetail',
     ])
     .select(({ fn }) =>
@@ -36,28 +37,22 @@ export const openReports = (db) =>
     .limit(QUEUE_SIZE)
     .execute();
 
-/** Resolves the report with this id, or the reports on this target or on messages from it. */
-export const resolveReports = (tx, id) =>
+export const anyReportOn = (tx, targetId) =>
+  tx.selectFrom('reports').select('id').where('targetId', '=', targetId).executeTakeFirst();
+
+const setReports = (tx, match, changes) =>
   tx
     .updateTable('reports')
-    .set({ state: 'resolved' })
-    .where('state', '=', 'open')
-    .where((eb) =>
-      eb.or([
-        eb('id', '=', id),
-        eb('targetId', '=', id),
-        eb(
-          'targetId',
-          'in',
-          eb.selectFrom('messages').select('messages.id').where('senderId', '=', id),
-        ),
-      ]),
-    )
+    .set(changes)
+    .where((eb) => eb.and(match))
     .returning('id')
     .execute();
 
-export const reopenReport = (tx, id) =>
-  tx.updateTable('reports').set({ state: 'open' }).where('id', '=', id).returning('id').execute();
+export const resolveReports = (tx, match, resolvedBy) =>
+  setReports(tx, { ...match, state: 'open' }, { state: 'resolved', resolvedBy });
+
+export const reopenReports = (tx, match) =>
+  setReports(tx, { ...match, state: 'resolved' }, { state: 'open', resolvedBy: null });
 
 export const insertLogEntry = (tx, row) => tx.insertInto('moderationLog').values(row).execute();
 
@@ -65,20 +60,36 @@ export const latestLog = (db) =>
   db
     .selectFrom('moderationLog as log')
     .leftJoin('users as moderator', 'moderator.id', 'log.moderatorId')
+    .leftJoin('users as claimant', 'claimant.id', 'log.claimantId')
     .leftJoin('users', 'users.id', 'log.targetId')
     .leftJoin('events', 'events.id', 'log.targetId')
     .leftJoin('clubs', 'clubs.id', 'log.targetId')
+    .leftJoin('messages', 'messages.id', 'log.targetId')
     .leftJoin('reports', 'reports.id', 'log.targetId')
+    .leftJoin('users as author', (join) =>
+      join.on((eb) => eb('author.id', '=', eb.fn.coalesce('messages.senderId', 'events.hostId'))),
+    )
     .select([
       'log.id',
       'action',
       'log.targetId',
       'log.createdAt',
       'moderator.displayName as moderatorName',
+      'claimantId',
+      'claimant.displayName as claimantName',
+      'author.id as authorId',
+      'author.displayName as authorName',
+      'author.status as authorStatus',
     ])
     .select(({ fn }) =>
       fn
-        .coalesce('users.displayName', 'events.title', 'clubs.name', 'reports.reason')
+        .coalesce(
+          'users.displayName',
+          'events.title',
+          'clubs.name',
+          'messages.text',
+          'reports.reason',
+        )
         .as('targetText'),
     )
     .orderBy('log.createdAt', 'desc')

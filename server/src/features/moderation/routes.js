@@ -8,6 +8,9 @@ const entry = z.object({
   id: z.string(),
   targetId: z.string(),
   targetText: text,
+  authorId: text,
+  authorName: text,
+  authorStatus: text,
   createdAt: isoInstant,
 });
 
@@ -19,11 +22,11 @@ const queue = z.object({
       targetType: z.enum(REPORT_TARGETS),
       targetDetail: text,
       reason: z.string(),
-      authorId: text,
-      authorName: text,
     }),
   ),
-  log: z.array(entry.extend({ action: z.string(), moderatorName: text })),
+  log: z.array(
+    entry.extend({ action: z.string(), moderatorName: text, claimantId: text, claimantName: text }),
+  ),
 });
 
 export default function moderationRoutes(app, { moderation }) {

@@ -6,8 +6,16 @@ import * as queries from './queries.js';
 
 const dated = (row) => ({ ...row, createdAt: toIso(row.createdAt) });
 
-// After these, what was reported has been dealt with.
-const SETTLING = ['clubs/reject', 'events/hide', 'users/suspend'];
+// These deal with what was reported, so they close the reports on their target.
+const SETTLING = ['clubs/reject', 'events/hide', 'messages/hide', 'users/suspend'];
+
+// Each of these undoes the decision beside it, and opens the reports that it closed.
+const UNDOES = {
+  'clubs/reopen': 'clubs/reject',
+  'events/unhide': 'events/hide',
+  'messages/unhide': 'messages/hide',
+  'users/unsuspend': 'users/suspend',
+};
 
 export function createModeration({ db, transact, clock, quotas, players, events, chat, clubs }) {
   const requireTarget = {
@@ -18,20 +26,30 @@ export function createModeration({ db, transact, clock, quotas, players, events,
   };
 
   const onReport = (change) => async (tx, id) => {
-    if (!(await change(tx, id)).length) throw notFound('report');
+    if (!(await change(tx, { id }, 'reports/dismiss')).length) throw notFound('report');
   };
+
+  async function setMessageHidden(tx, id, isHidden) {
+    // The log quotes its targets, and a moderator may read only a message that was reported.
+    if (!(await queries.anyReportOn(tx, id))) throw notFound('message');
+    await chat.setHidden(tx, id, isHidden);
+  }
 
   const decisions = {
     'clubs/verify': (tx, id) => clubs.review(tx, id, 'verified'),
     'clubs/reject': (tx, id) => clubs.review(tx, id, 'rejected'),
-    'claims/approve': (tx, id, userId) => clubs.reviewClaim(tx, id, userId, true),
-    'claims/reject': (tx, id, userId) => clubs.reviewClaim(tx, id, userId, false),
+    'clubs/reopen': (tx, id) => clubs.review(tx, id, 'pending'),
+    'claims/approve': (tx, id, userId) => clubs.reviewClaim(tx, id, userId, 'active'),
+    'claims/reject': (tx, id, userId) => clubs.reviewClaim(tx, id, userId, 'rejected'),
+    'claims/reopen': (tx, id, userId) => clubs.reviewClaim(tx, id, userId, 'claiming'),
     'events/hide': (tx, id) => events.setHidden(tx, id, true),
     'events/unhide': (tx, id) => events.setHidden(tx, id, false),
+    'messages/hide': (tx, id) => setMessageHidden(tx, id, true),
+    'messages/unhide': (tx, id) => setMessageHidden(tx, id, false),
     'users/suspend': (tx, id) => players.setStatus(tx, id, 'suspended'),
     'users/unsuspend': (tx, id) => players.setStatus(tx, id, 'active'),
     'reports/dismiss': onReport(queries.resolveReports),
-    'reports/reopen': onReport(queries.reopenReport),
+    'reports/reopen': onReport(queries.reopenReports),
   };
 
   return {
@@ -45,6 +63,7 @@ export function createModeration({ db, transact, clock, quotas, players, events,
     async report(user, report) {
       await requireTarget[report.targetType](await players.viewer(user), report.targetId);
       await transact(async (tx) => {
+        await players.lock(tx, [user.id]);
         await quotas.spend(
           tx,
           user.id,
@@ -66,12 +85,15 @@ export function createModeration({ db, transact, clock, quotas, players, events,
         if (action === 'users/suspend' && id === moderator.id)
           throw conflict('You cannot suspend yourself.');
         await decisions[action](tx, id, userId);
-        if (SETTLING.includes(action)) await queries.resolveReports(tx, id);
+        if (SETTLING.includes(action)) await queries.resolveReports(tx, { targetId: id }, action);
+        if (UNDOES[action])
+          await queries.reopenReports(tx, { targetId: id, resolvedBy: UNDOES[action] });
         await queries.insertLogEntry(tx, {
           id: randomUUID(),
           moderatorId: moderator.id,
           action,
           targetId: id,
+          claimantId: userId ?? null,
           createdAt: clock.now(),
         });
       }),

@@ -1,11 +1,27 @@
 import { LENGTHS, lat, line, lng } from '@local-chess/domain';
+import { z } from 'zod';
 import { chunks } from '../../db/batched.js';
-import { insertPlaces } from './queries.js';
+import { insertPlaces, saveCredit } from './queries.js';
 import { venueId } from './starterVenues.js';
 
 const STEP = 1000;
 const nameRule = line(LENGTHS.placeName);
 const addressRule = line(LENGTHS.address);
+
+function checkCredit({ credit, creditUrl }) {
+  if (credit === undefined && creditUrl === undefined) return null;
+  const text = line(LENGTHS.credit).safeParse(credit);
+  if (!text.success)
+    throw new Error(`Give --credit a line of at most ${LENGTHS.credit.max} characters.`);
+  if (
+    !z
+      .url({ protocol: /^https?$/ })
+      .optional()
+      .safeParse(creditUrl).success
+  )
+    throw new Error('Give --credit-url an address that starts with https:// or http://.');
+  return { credit: text.data, url: creditUrl ?? null };
+}
 
 /** A row's venue, or its fault. */
 function check(row) {
@@ -26,9 +42,10 @@ function check(row) {
 
 /**
  * Stores the good rows in one transaction, as venues that search offers to everyone. `skipped`
- * maps each fault to the rows that have it.
+ * maps each fault to the rows that have it. `source` is `{credit, creditUrl}`, for the app's data credits.
  */
-export async function importVenues({ transact, gazetteer, clock }, rows, onProgress) {
+export async function importVenues({ transact, gazetteer, clock }, rows, onProgress, source = {}) {
+  const credit = checkCredit(source);
   const places = [];
   const skipped = new Map();
   rows.forEach((row, index) => {
@@ -50,6 +67,7 @@ export async function importVenues({ transact, gazetteer, clock }, rows, onProgr
   });
 
   const added = await transact(async (tx) => {
+    if (credit && places.length > 0) await saveCredit(tx, credit);
     let count = 0;
     for (const some of chunks(places, STEP)) count += await insertPlaces(tx, some);
     return count;

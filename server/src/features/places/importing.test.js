@@ -29,13 +29,15 @@ test('a table reads the same however a spreadsheet saved it', () => {
   ]) {
     assert.deepEqual(venuesOf(rows), [CAFE]);
   }
+  const [{ lat, lng }] = read('name,lat,lng\nA,５０.９° N,4.14°W');
+  assert.deepEqual([lat, lng], [50.9, -4.14]);
   const curly = Buffer.from('name,lat,lng\nJo\x92s,1,1', 'latin1');
   assert.equal(readVenueFile(curly, 'windows-1252')[0].name, 'Jo’s');
 });
 
 test('a GeoJSON outline becomes its centre, with an address from OpenStreetMap tags', () => {
   const properties = { name: CAFE.name, 'addr:street': 'Teststraße', 'addr:housenumber': '1' };
-  const coordinates = JSON.parse('[[[13, 52], [13.5, 52], [13.5, 53], [13, 52]]]');
+  const coordinates = JSON.parse('[[[13, 52], [13.5, 52], ["13.5", "53"], [13, 52]]]');
   const features = [{ properties, geometry: { type: 'Polygon', coordinates } }];
   assert.deepEqual(venuesOf(read(JSON.stringify({ features }))), [CAFE]);
 });
@@ -65,6 +67,18 @@ test('imported venues are offered to everyone, once, and bad rows are counted', 
   assert.deepEqual(venuesOf(found), [CAFE]);
   const { place } = await ann.postMeetup({ place: { id: found[0].id } });
   assert.equal(place.timeZone, 'Europe/Berlin');
+});
+
+test('a list is credited once, and only if it had a venue', async (t) => {
+  const world = await startWorld(t);
+  const add = (text, source) => importVenues(world.services, read(text), null, source);
+  const source = { credit: 'Town council, ODbL', creditUrl: 'https://example.org/licence' };
+  await assert.rejects(add(CSV, { ...source, creditUrl: 'javascript:1' }), /--credit-url/);
+  await add('name,lat,lng\n,1,1', { credit: 'An empty list' });
+  await add(CSV, { credit: source.credit });
+  await add(CSV, source);
+  const { credits } = (await (await world.player()).get('/places/credits')).body;
+  assert.deepEqual(credits, [{ credit: source.credit, url: source.creditUrl }]);
 });
 
 test('a large import crowds out neither the nearest venue nor a host’s own pin', async (t) => {

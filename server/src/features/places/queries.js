@@ -128,3 +128,13 @@ export async function forgetPin(db, id, now) {
 
 export const pinsOf = (db, authorId) =>
   db.selectFrom('places').select('id').where('authorId', '=', authorId).execute();
+
+export const saveCredit = (db, row) =>
+  db
+    .insertInto('venueCredits')
+    .values(row)
+    .onConflict((conflict) => conflict.column('credit').doUpdateSet(row))
+    .execute();
+
+export const allCredits = (db) =>
+  db.selectFrom('venueCredits').selectAll().orderBy('credit').execute();

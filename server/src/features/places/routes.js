@@ -56,6 +56,21 @@ export default function placeRoutes(app, { places }) {
   );
 
   app.get(
+    '/places/credits',
+    {
+      schema: {
+        summary: 'List the sources and licences of the venue lists that the operator imported',
+        response: {
+          200: z.object({
+            credits: z.array(z.object({ credit: z.string(), url: z.string().nullable() })),
+          }),
+        },
+      },
+    },
+    async () => ({ credits: await places.credits() }),
+  );
+
+  app.get(
     '/places/basemap',
     {
       schema: {

@@ -3,6 +3,7 @@ import { distanceKm, RADIUS_KM } from '@local-chess/domain';
 import { invalid } from '../../errors.js';
 import { searchKey } from '../../gazetteer/searchKey.js';
 import {
+  allCredits,
   findImportedVenues,
   findOfferedPins,
   findPinsAround,
@@ -100,6 +101,7 @@ export function createPlaces({ db, gazetteer, clock }) {
 
   return {
     search,
+    credits: () => allCredits(db),
     cityAt: gazetteer.cityAt,
     basemap: gazetteer.basemap,
 

@@ -23,8 +23,11 @@ function decode(bytes, encoding) {
 
 /** No coordinate reaches a thousand, so a comma can only be the decimal mark. */
 function degrees(cell = '') {
-  const text = cell.trim().replace(',', '.').replace('−', '-');
-  return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : undefined;
+  // Wikipedia and map sites write 4.14° W.
+  const [, number, side] = /^(.*?)\s*°?\s*([NSEW])?$/s.exec(cell.normalize('NFKC').trim());
+  const text = number.replace(',', '.').replace('−', '-');
+  if (!/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text)) return undefined;
+  return side === 'S' || side === 'W' ? -Math.abs(text) : Number(text);
 }
 
 /** Where each field is, if these cells are the header. */
@@ -57,7 +60,9 @@ function tableRows(text) {
       return { where, name: cells[at.name], address: cells[at.address], ...position };
     });
   }
-  throw new Error('No row has the headings name, lat and lng.');
+  throw new Error(
+    'No row has the headings name, lat and lng, and the file does not start as GeoJSON.',
+  );
 }
 
 /** The middle of a geometry's bounds, which for a point is the point. */
@@ -68,7 +73,7 @@ function centreOf(geometry) {
   };
   const points = pointsOf(geometry?.coordinates);
   const middle = (axis) => {
-    const values = points.map((point) => point[axis]).sort((a, b) => a - b);
+    const values = points.map((point) => degrees(String(point[axis]))).sort((a, b) => a - b);
     return values.every(Number.isFinite) ? (values[0] + values.at(-1)) / 2 : undefined;
   };
   return { lng: middle(0), lat: middle(1) };

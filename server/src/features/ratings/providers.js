@@ -17,9 +17,8 @@ function politeClient(origin, { config, clock }) {
   };
   let quietUntil = 0;
 
-  async function call(path, body) {
+  async function call(path, body, signal) {
     if (clock.now() < quietUntil) throw new Error('Backing off');
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
     const response = await fetch(new URL(path, origin), {
       method: body ? 'POST' : 'GET',
       headers,
@@ -32,10 +31,12 @@ function politeClient(origin, { config, clock }) {
     return { isFound: response.ok, json: await response.json() };
   }
 
-  return (path, body) =>
-    queue.size < MAX_WAITING
-      ? queue.add(() => call(path, body))
-      : Promise.reject(new Error('Busy'));
+  return async (path, body) => {
+    if (queue.size >= MAX_WAITING) throw new Error('Busy');
+    // The wait in line counts too, or a hanging provider would cost the last in it every timeout.
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
+    return queue.add(() => call(path, body, signal));
+  };
 }
 
 const ratingsBy = (ratingOf) =>

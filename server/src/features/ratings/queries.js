@@ -35,3 +35,18 @@ export const dueLinks = (db, source, now, limit) =>
     .orderBy('dueAt')
     .limit(limit)
     .execute();
+
+/** Moves those of the links that are still due to `dueAt`, and returns them. */
+export const takeLinks = (db, source, links, now, dueAt) =>
+  db
+    .updateTable('ratingLinks')
+    .set({ dueAt })
+    .where('source', '=', source)
+    .where('dueAt', '<=', now)
+    .where(
+      'userId',
+      'in',
+      links.map(({ userId }) => userId),
+    )
+    .returningAll()
+    .execute();

@@ -14,7 +14,7 @@ const asLink = (row) => ({
 });
 
 export function createRatings(parts) {
-  const { db, transact, clock, jobs, quotas } = parts;
+  const { db, transact, clock, jobs, quotas, players } = parts;
   const providers = createProviders(parts);
 
   /** Refreshes fall on the hour, so that links share a job and Lichess gets them in bulk. */
@@ -36,24 +36,29 @@ export function createRatings(parts) {
 
   jobs.handle('refreshRatings', async ({ source }) => {
     const { many, batchSize } = providers[source];
-    const links = await queries.dueLinks(db, source, clock.now(), batchSize);
-    if (!links.length) return;
-    const results = await many(links.map(({ handle }) => handle)).catch(() => []);
+    const due = await queries.dueLinks(db, source, clock.now(), batchSize);
+    if (!due.length) return;
+    // Put off before the fetch, so that another server's refresh leaves them alone.
+    const retryAt = await planRefresh(source, HOUR_MS);
+    const links = await queries.takeLinks(db, source, due, clock.now(), retryAt);
+    const handles = links.map(({ handle }) => handle);
+    const results = handles.length ? await many(handles).catch(() => []) : [];
     for (const [index, link] of links.entries())
       await queries.updateLink(db, link, await afterFetch(source, results[index]));
     await jobs.add(db, 'refreshRatings', { source });
   });
 
   async function fetchNew(userId, source, handle) {
-    await transact((tx) =>
-      quotas.spend(
+    await transact(async (tx) => {
+      await players.lock(tx, [userId]);
+      await quotas.spend(
         tx,
         userId,
         'ratingLookups',
         QUOTAS.ratingLookups,
         'Too many names were tried. Try again tomorrow.',
-      ),
-    );
+      );
+    });
     const found = await providers[source].one(handle).catch(() => undefined);
     if (found === null) throw new Refusal(404, 'not_found', 'Not found', { handle: 'Not found' });
     return { ...NO_RATINGS, ...(await afterFetch(source, found)) };
