@@ -106,7 +106,7 @@ test('a push shows as a banner that opens its event', async ({ player, open }) =
   const page = await openListening(open, ben, SETTINGS);
 
   const event = await ann.postMeetup({ title: 'Park rapid' });
-  await button(page, 'New meetup near you: Park rapid').click();
+  await button(page, /^New meetup near you: Park rapid/).click();
 
   await expect(page).toHaveURL(`/e/${event.id}`);
 });

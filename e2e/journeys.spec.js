@@ -36,6 +36,22 @@ test('a weekly host cannot post a copy on top of next week’s date', async ({ p
   await expect(button(page, 'Post again')).toBeHidden();
 });
 
+test('a cancelled date of a weekly meetup is named, and leads to the next', async ({
+  player,
+  open,
+}) => {
+  const [ann, hana] = await Promise.all([player(), player({ name: 'Hana' })]);
+  const { id } = await hana.postMeetup({ weeks: 2 });
+  await ann.post(`/events/${id}/rsvp`);
+  await hana.post(`/events/${id}/cancel`, {});
+
+  const page = await open(ann, '/activity');
+  await button(page, /was cancelled \w{3},? \d+ \w+, \d+:\d\d/).click();
+  await button(page, /^Next date/).click();
+  await button(page, 'RSVP').click();
+  await expect(page.getByText('You’re going')).toBeVisible();
+});
+
 test('an unwanted message is opened from its alert, reported and blocked', async ({
   server,
   player,

@@ -63,6 +63,8 @@ export const eventWords = {
     more: 'Show more',
     less: 'Show less',
     where: 'Where',
+    nextDate: 'Next date',
+    nextDateHint: 'Each week has its own RSVPs',
     gettingThere: 'Getting there',
     directions: 'Directions',
     hostNote: 'Note from the host',

@@ -21,6 +21,7 @@ const OTHER_REASON = 'Something else';
 export const REPORT_WORDS = {
   title: 'Report',
   heading: (name) => `Report ${name}`,
+  message: 'message',
   reason: 'What is wrong?',
   chooseReason: 'Choose a reason.',
   otherReason: OTHER_REASON,

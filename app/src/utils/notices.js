@@ -24,7 +24,7 @@ function moveOf({ from, to }) {
   return move.was === move.now ? null : move;
 }
 
-/** A notice as `{icon, tone, headline, move, quote}`, for the Activity list and for alerts. */
+/** A notice as `{icon, tone, headline, when, move, quote}`, for the Activity list and for alerts. */
 export function describeNotice(notice) {
   const kind = kindOf(notice);
   const detail = notice.detail ?? {};
@@ -37,6 +37,8 @@ export function describeNotice(notice) {
       title: detail.title || words.someEvent,
       change: detail.change,
     }),
+    // A weekly meetup has one title for all its dates. A move names both of its own.
+    when: detail.startLocal && kind !== 'moved' ? formatLocal(detail.startLocal) : null,
     move: kind === 'moved' ? moveOf(detail) : null,
     quote: detail.text ? words.quote(detail.text) : null,
   };
@@ -44,8 +46,9 @@ export function describeNotice(notice) {
 
 /** The title and body of the alert for a notice. */
 export function alertFor(notice) {
-  const { icon, headline, move, quote } = describeNotice(notice);
-  return { icon, title: headline, body: move ? words.change(move.was, move.now) : quote };
+  const { icon, headline, when, move, quote } = describeNotice(notice);
+  const body = move ? words.change(move.was, move.now) : [when, quote].filter(Boolean).join(' · ');
+  return { icon, title: headline, body: body || null };
 }
 
 /** The little that a tap needs, so that no more than this is left with the system. */

@@ -9,7 +9,7 @@ import Icon from '../common/Icon';
 
 export default function NoticeCard({ notice, isNew, onPress }) {
   const { colors } = useTheme();
-  const { icon, tone, headline, move, quote } = describeNotice(notice);
+  const { icon, tone, headline, when, move, quote } = describeNotice(notice);
   const { ground, ink } = tonePair(colors, tone);
   return (
     <Card onPress={onPress} style={[styles.card, isNew && { backgroundColor: colors.unread }]}>
@@ -18,6 +18,7 @@ export default function NoticeCard({ notice, isNew, onPress }) {
       </View>
       <View style={styles.words}>
         <AppText variant={isNew ? 'strong' : 'label'}>{headline}</AppText>
+        {when ? <AppText variant="smallStrong">{when}</AppText> : null}
         {move ? (
           <View>
             <AppText variant="small" tone="muted">

@@ -11,6 +11,7 @@ import EventNotices from '../../components/events/EventNotices';
 import EventSummary from '../../components/events/EventSummary';
 import GoneEvent from '../../components/events/GoneEvent';
 import MyRsvpSection from '../../components/events/MyRsvpSection';
+import NextDateLink from '../../components/events/NextDateLink';
 import RsvpFooter from '../../components/events/RsvpFooter';
 import VenueSection from '../../components/events/VenueSection';
 import HostPanel from '../../components/hosting/HostPanel';
@@ -50,6 +51,7 @@ function LoadedEvent({ event, query, listed }) {
       <EventSummary event={event} />
       {event.isHost && !listed ? <HostPanel event={event} /> : null}
       {isOpen && event.isGoing && event.myRsvp ? <MyRsvpSection event={event} /> : null}
+      {event.series?.nextId ? <NextDateLink id={event.series.nextId} /> : null}
       <EventDescription text={event.description} />
       {event.clubId ? <ClubLink clubId={event.clubId} /> : null}
       <VenueSection place={event.place} onDirections={actions.showDirections} />

@@ -81,7 +81,12 @@ export default function ReportFormScreen({ route, navigation }) {
   );
 
   return (
-    <Screen back scroll title={words.heading(name)} footer={footer}>
+    <Screen
+      back
+      scroll
+      title={words.heading(targetType === 'message' ? words.message : name)}
+      footer={footer}
+    >
       {reportedText ? (
         <Banner
           icon="chatbubble-outline"
