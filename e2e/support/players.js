@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, STAND_IN_CODE } from '@local-chess/domain';
 
-export const BERLIN = 2950159;
+const BERLIN = 2950159;
 
 function apiClient(serverUrl, accessToken) {
   const send = (method) => async (path, body) => {
