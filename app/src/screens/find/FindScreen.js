@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ClubsFault from '../../components/clubs/ClubsFault';
 import Banner from '../../components/common/Banner';
@@ -31,12 +31,10 @@ function usePostingBar() {
   return isSuspended ? findWords.postSuspended : null;
 }
 
-export default function FindScreen({ navigation }) {
+const FindResults = memo(function FindResults({ navigation, filters }) {
   const now = useNow();
   const area = useSearchOrigin();
   const { origin } = area;
-  // A chip and the toggle answer at once. The results follow in a render that a tap can interrupt.
-  const filters = useDeferredValue(useFilters((state) => state.filters));
   const clearFilters = useFilters((state) => state.clearFilters);
   const map = useNearbyPins(origin, filters, now);
   const list = useNearbyEvents(origin, filters, now);
@@ -116,6 +114,12 @@ export default function FindScreen({ navigation }) {
       {isChoosingArea ? <AreaSheet area={area} onClose={() => setChoosingArea(false)} /> : null}
     </Screen>
   );
+});
+
+/** A chip answers at once, as the toggle does. The results follow in a render that yields. */
+export default function FindScreen({ navigation }) {
+  const filters = useDeferredValue(useFilters((state) => state.filters));
+  return <FindResults navigation={navigation} filters={filters} />;
 }
 
 const styles = StyleSheet.create({
