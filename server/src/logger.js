@@ -7,7 +7,7 @@ const MAX_CAUSES = 3;
  * What is safe to write of a fault. Its message is left out, since a database, a mail server and
  * `JSON.parse` all quote what they were given.
  */
-export function describeFault(error, causesLeft = MAX_CAUSES) {
+function describeFault(error, causesLeft = MAX_CAUSES) {
   if (!(error instanceof Error)) return { type: typeof error };
   const { stack = '', message, cause } = error;
   // The message is cut out first, because a line of it may look like a line of the stack.

@@ -41,7 +41,7 @@ export const profile = z.object({
   cityId: z.int('Choose your city.').positive('Choose your city.'),
 });
 
-export const privacySettings = z.object({
+const privacySettings = z.object({
   whoCanMessage: z.enum(MESSAGE_AUDIENCES),
   whoSeesRsvps: z.enum(RSVP_AUDIENCES),
 });
