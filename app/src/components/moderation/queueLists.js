@@ -1,4 +1,5 @@
 import { DECISIONS, moderationWords as words } from '../../constants/moderationWords';
+import { whereabouts } from '../../utils/whereabouts';
 import DecisionButton from './DecisionButton';
 import QueueCard from './QueueCard';
 
@@ -15,11 +16,7 @@ const clubCard = ({ id, name, place, contactPhone, contactWebsite }) => (
     key={id}
     tag={words.targets.club}
     title={name}
-    lines={[
-      [place.name, place.address, place.cityName].filter(Boolean).join(', '),
-      contactPhone,
-      contactWebsite,
-    ]}
+    lines={[`${place.name}, ${whereabouts(place)}`, contactPhone, contactWebsite]}
     opens={['Club', { id }]}
   >
     <DecisionButton decision="clubs/verify" id={id} subject={name} />
