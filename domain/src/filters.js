@@ -13,7 +13,7 @@ export function endOfThisWeek(now) {
 
 export const skillRank = (level) => SKILL_LEVELS.indexOf(level);
 
-export const suitsSkill = ({ skillMin, skillMax }, level) =>
+const suitsSkill = ({ skillMin, skillMax }, level) =>
   skillRank(skillMin) <= skillRank(level) && skillRank(level) <= skillRank(skillMax);
 
 export const suitsTimeControls = (timeControl, wanted) =>

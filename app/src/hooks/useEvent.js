@@ -20,7 +20,7 @@ const refreshed = (copy, event) =>
   Object.fromEntries(Object.keys(copy).map((key) => [key, key in event ? event[key] : copy[key]]));
 
 /** Writes an event, or some fields of one with its id, into every list that holds it. */
-export function storeInLists(queryClient, event) {
+function storeInLists(queryClient, event) {
   const holdsIt = (page) => page.events?.some(({ id }) => id === event.id);
   const patch = (page) => ({
     ...page,
