@@ -75,8 +75,11 @@ async function auditNotices(all, { players, meetups }) {
     const hosted = meetups.filter(({ host }) => host === player);
     const joined = meetups.filter(({ told }) => told.has(player.friend.id));
     const expected = {
+      // A host hears of a friend's RSVP as a friend.
       newAttendee: hosted.flatMap(({ id, told }) =>
-        [...told.keys()].map((userId) => arrival(id, userId)),
+        [...told.keys()]
+          .filter((userId) => userId !== player.friend.id)
+          .map((userId) => arrival(id, userId)),
       ),
       friendRsvp: joined.map(({ id }) => arrival(id, player.friend.id)),
     };

@@ -42,7 +42,7 @@ export async function signIn({ run, servers, counts }, email) {
   async function call(method, path, body, allowed = []) {
     for (let tries = 1; !run.isOver; tries++) {
       const reply = await request(anyServer(), method, path, { token, body });
-      if (reply.status && reply.status < 500) {
+      if (![0, 408].includes(reply.status) && reply.status < 500) {
         if (reply.status < 300 || allowed.includes(reply.body.error.code)) return reply.body;
         throw new Error(`${method} ${path}: ${JSON.stringify(reply.body)}`);
       }

@@ -6,14 +6,13 @@ import { BERLIN, BERLIN_CAFE } from '../server/src/testing/world.js';
 import { signIn } from './device.js';
 import { until } from './waiting.js';
 
-const PLAYERS = 200;
-const RSVP_LANES = 16;
+const LOADS = { full: { playerCount: 200, lanes: 16 }, light: { playerCount: 66, lanes: 6 } };
 const RSVP_PAUSE_MS = 20;
 const WRITE_EVERY_MS = 1.1 * (QUOTAS.messages.windowMs / QUOTAS.messages.max);
 const RIVALS = 64;
 export const SEATS = 48;
 
-export const newMeetup = () => ({
+const newMeetup = () => ({
   id: randomUUID(),
   title: 'Sample meetup',
   place: BERLIN_CAFE,
@@ -35,8 +34,9 @@ export async function inParallel(items, work) {
  * A player goes for each meetup once, so no later write can hide one that was lost.
  */
 export async function startLoad(run, servers) {
+  const { playerCount, lanes } = LOADS[run.light ? 'light' : 'full'];
   const counts = { rsvps: 0, messages: 0, retried: 0 };
-  const players = Array(PLAYERS).fill(null);
+  const players = Array(playerCount).fill(null);
   const meetups = [];
   const addDevice = (email) => signIn({ run, servers, counts }, email);
   let isFinishing = false;
@@ -54,12 +54,12 @@ export async function startLoad(run, servers) {
 
   function* planRsvps() {
     for (let round = 0; ; round++) {
-      const meetup = { ...newMeetup(), host: players[round % PLAYERS], told: new Map() };
+      const meetup = { ...newMeetup(), host: players[round % playerCount], told: new Map() };
       const { host, told, ...body } = meetup;
       const posted = host.call('POST', '/events', body);
       meetups.push(meetup);
       for (let place = 1; place <= RIVALS; place++) {
-        const player = players[(round + 3 * place) % PLAYERS];
+        const player = players[(round + place) % playerCount];
         yield { posted, told, player, leaves: place % 8 === 0 };
       }
     }
@@ -89,7 +89,7 @@ export async function startLoad(run, servers) {
   }
 
   const working = Promise.all([
-    ...Array.from({ length: RSVP_LANES }, keepJoining),
+    ...Array.from({ length: lanes }, keepJoining),
     ...players.map(keepWriting),
   ]).catch(run.fail);
 

@@ -85,6 +85,7 @@ program
     new Argument('[scenario...]', 'all, when none is named').choices(Object.keys(SCENARIOS)),
   )
   .option('--kills <number>', 'rounds of kill-sqlite and kill-postgres', Number, 50)
+  .option('--light', 'a third of the load, for a slow or busy machine')
   .parse();
 
 const printRow = (...cells) => console.log(`| ${cells.join(' | ')} |`);
