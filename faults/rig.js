@@ -130,7 +130,8 @@ export async function mountVolume(run) {
   await exec('mount', ['-t', 'tmpfs', '-o', `size=${megabytes}m`, 'tmpfs', folder]).catch(() => {
     throw new CannotStage('mounting a tmpfs needs root on Linux');
   });
-  run.after(() => exec('umount', [folder]));
+  // Lazily, since an interrupted audit may still hold the database open.
+  run.after(() => exec('umount', ['--lazy', folder]));
   const filler = path.join(folder, 'filler');
   return {
     folder,
