@@ -1,9 +1,9 @@
-import { DAY_MS, STAND_IN_CODE } from '@local-chess/domain';
+import { DAY_MS } from '@local-chess/domain';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { create } from 'axios';
 import { Platform } from 'react-native';
 import App from './App';
 import { deviceWallClock } from './src/utils/wallClock';
+import { createPlayer, press, signIn, type } from './testing/actions';
 
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = require('react-native');
@@ -15,9 +15,6 @@ jest.mock('@react-native-community/datetimepicker', () => {
 // Both platforms share one server, so each hosts in a city of its own: São Paulo or Sydney.
 const CITY_ID = { ios: 3448439, android: 2147714 }[Platform.OS];
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const turnPickerTo = async (date) =>
   fireEvent(await screen.findByTestId('system-picker'), 'change', { type: 'set' }, date);
 
@@ -29,20 +26,13 @@ async function pickStart(date) {
 }
 
 test("a host posts from a phone, and the picked time is kept on the venue's clock", async () => {
-  const email = `host.${Platform.OS}@example.org`;
-  const api = create({ baseURL: process.env.EXPO_PUBLIC_API_URL, proxy: false });
-  const { data: session } = await api.post('/auth/verify', { email, code: STAND_IN_CODE });
-  api.defaults.headers.authorization = `Bearer ${session.accessToken}`;
-  const profile = { displayName: 'Hugo', cityId: CITY_ID, skillLevel: 'advanced' };
-  const { city } = (await api.patch('/me', profile)).data;
+  const host = await createPlayer('Hugo', CITY_ID);
+  const { api, city } = host;
   const start = new Date(Date.now() + 5 * DAY_MS);
   start.setHours(23, 30, 0, 0);
 
   render(<App />);
-  await type('E-mail address', email);
-  await press('Send me a code');
-  await type('Code', STAND_IN_CODE);
-  await press('Sign in');
+  await signIn(host);
 
   await press('Post meetup');
   await type('Title', 'Late blitz');

@@ -23,6 +23,10 @@
         display: flex;
         flex: 1;
       }
+      /* Inside the control, where no card or list can clip it. */
+      :focus-visible {
+        outline-offset: -2px;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           color-scheme: dark;

@@ -47,7 +47,6 @@ export const formWords = {
   noVenuesYet: (city) => `No venues are listed near ${city} yet.`,
   addVenue: 'Add your own venue',
   searchOffline: 'Search needs a connection.',
-  change: 'Change',
   changePlace: 'Change place',
   publicVenue: 'Choose a public venue, never a home: other players see this place.',
   pinHint: 'Tap the map, or paste coordinates or a map link.',

@@ -1,5 +1,6 @@
 export const shellWords = {
   appName: 'Local Chess',
+  pageTitle: (title) => [title, shellWords.appName].filter(Boolean).join(' · '),
   starting: 'Starting',
   tabs: { Map: 'Map', Players: 'Players', Messages: 'Messages', Profile: 'Profile' },
   tabWithRequests: (label, count) => `${label}, ${count} friend request${count === 1 ? '' : 's'}`,

@@ -3,7 +3,8 @@ import { useColorScheme } from 'react-native';
 import { darkColors, lightColors } from './palettes';
 import { shadows } from './tokens';
 
-export { scalable, useTextScale } from './textScale';
+export { useLargeText } from './largeText';
+export { scalable } from './textScale';
 export {
   COLUMN_WIDTH,
   fonts,

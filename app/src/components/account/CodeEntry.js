@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { signInWords } from '../../constants/accountWords';
+import { scalable } from '../../theme';
 import FormField from '../common/FormField';
 
 export default function CodeEntry({ control, ...rest }) {
@@ -18,5 +19,5 @@ export default function CodeEntry({ control, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  digits: { fontSize: 20, letterSpacing: 8, textAlign: 'center' },
+  digits: { ...scalable({ fontSize: 20 }), letterSpacing: 8, textAlign: 'center' },
 });

@@ -5,7 +5,15 @@ import { composerWords as words } from '../../constants/chatWords';
 import { useComposer } from '../../hooks/useComposer';
 import { useMeetupLink } from '../../hooks/useMeetupLink';
 import { useSettledValue } from '../../hooks/useSettledValue';
-import { fonts, radius, space, TOUCH_TARGET, useTheme } from '../../theme';
+import {
+  fonts,
+  MAX_TEXT_SCALE,
+  radius,
+  scalable,
+  space,
+  TOUCH_TARGET,
+  useTheme,
+} from '../../theme';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import IconButton from '../common/IconButton';
@@ -70,7 +78,7 @@ export default function Composer({ to, conversationId, autoFocus }) {
           placeholder={words.placeholder}
           placeholderTextColor={colors.muted}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           value={composer.draft}
           onChangeText={composer.type}
           onFocus={() => setFocused(true)}
@@ -109,8 +117,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderWidth: 1,
     borderRadius: radius.pill + 2,
-    fontFamily: fonts.regular,
-    fontSize: 16,
+    ...scalable({ fontFamily: fonts.regular, fontSize: 16 }),
     // The border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

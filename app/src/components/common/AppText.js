@@ -7,6 +7,9 @@ const textStyle = sharedStyle((variant, color, isCentered, maxScale) => {
   return {
     ...(maxScale ? scalable(face, maxScale) : face),
     color,
+    // A browser would let one long word push its neighbours off the screen.
+    minWidth: 0,
+    maxWidth: '100%',
     ...(isCentered && { textAlign: 'center' }),
   };
 });

@@ -2,6 +2,7 @@ import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { useKeptFocus } from './useKeptFocus';
 
 const CLEAR = 'transparent';
 
@@ -34,8 +35,10 @@ export default function Button({
 }) {
   const { colors } = useTheme();
   const { ground, ink, edge = CLEAR } = paint(colors, variant, disabled);
+  const control = useKeptFocus(busy);
   return (
     <Pressable
+      ref={control}
       role="button"
       aria-busy={busy}
       disabled={Boolean(disabled || busy)}

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
+import { onSpaceKey } from '../../utils/spaceKey';
 
 /** `flush` drops the padding, for rows that run from edge to edge. */
 export default function Card({ onPress, flush = false, style, ...rest }) {
@@ -10,6 +11,7 @@ export default function Card({ onPress, flush = false, style, ...rest }) {
     <Pressable
       role="button"
       onPress={onPress}
+      onKeyDown={rest.role ? onSpaceKey(onPress) : undefined}
       style={({ pressed }) => [look, style, pressed && styles.pressed]}
       {...rest}
     />

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { radius, space, tonePair, useTheme } from '../../theme';
+import { radius, space, tonePair, useLargeText, useTheme } from '../../theme';
+import { onSpaceKey } from '../../utils/spaceKey';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -18,10 +19,12 @@ export default function Row({
 }) {
   const { colors } = useTheme();
   const { ground, ink } = tonePair(colors, tone);
+  // Large words need the icon's room.
+  const hasDisc = !useLargeText() && icon;
   const chevron = onPress ? <Icon name="chevron-forward" tone="muted" /> : null;
   const content = (
     <>
-      {icon ? (
+      {hasDisc ? (
         <View style={[styles.disc, { backgroundColor: ground }]}>
           <Icon name={icon} color={ink} />
         </View>
@@ -57,6 +60,8 @@ export default function Row({
       role="button"
       disabled={disabled}
       onPress={onPress}
+      // Browsers give the space bar to buttons only.
+      onKeyDown={rest.role && !disabled ? onSpaceKey(onPress) : undefined}
       style={({ pressed }) => [
         styles.row,
         style,

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
 import TitleBar from './TitleBar';
+import { useArrival } from './useArrival';
 
 /**
  * The frame of every route. `back` is true or a handler. With `scroll` the children are padded
@@ -23,6 +24,7 @@ export default function Screen({
   children,
 }) {
   const { colors } = useTheme();
+  const arrival = useArrival(title);
   const insets = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = isAboveTabs ? 0 : insets.bottom;
@@ -30,44 +32,51 @@ export default function Screen({
   const chrome = { backgroundColor: colors.card, borderColor: colors.border };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={[
-        styles.fill,
-        { backgroundColor: colors.page, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
-    >
-      <View style={[hasBar && [styles.top, chrome], { paddingTop: insets.top }]}>
-        {hasBar ? <TitleBar title={title} back={back} actions={actions} /> : null}
-        {header}
-      </View>
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: space.xxl + (footer ? 0 : bottom) },
-            contentStyle,
-          ]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fill, !footer && { paddingBottom: bottom }, contentStyle]}>
-          {children}
+    <View style={styles.frame} {...arrival}>
+      {' '}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[
+          styles.fill,
+          { backgroundColor: colors.page, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        <View style={[hasBar && [styles.top, chrome], { paddingTop: insets.top }]}>
+          {hasBar ? <TitleBar title={title} back={back} actions={actions} /> : null}
+          {header}
         </View>
-      )}
-      {footer ? (
-        <View style={[styles.footer, chrome, { paddingBottom: space.md + bottom }]}>{footer}</View>
-      ) : null}
-    </KeyboardAvoidingView>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: space.xxl + (footer ? 0 : bottom) },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, !footer && { paddingBottom: bottom }, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, chrome, { paddingBottom: space.md + bottom }]}>
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The frame takes the focus only as a starting point, so it shows no ring.
+  frame: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   fill: { flex: 1 },
   top: { borderBottomWidth: StyleSheet.hairlineWidth },
   content: { flexGrow: 1, padding: space.lg, gap: space.lg },

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { space, useTheme } from '../../theme';
+import { space, TOUCH_TARGET, useTheme } from '../../theme';
 import { onSpaceKey } from '../../utils/spaceKey';
 import AppText from './AppText';
 import CountBadge from './CountBadge';
@@ -48,7 +48,9 @@ export default function SegmentTabs({ options, value, onChange, label, style }) 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

@@ -40,7 +40,13 @@ export default function Sheet({
           ]}
         >
           <View style={styles.head}>
-            <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              numberOfLines={3}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon="close" label={commonWords.close} onPress={() => onClose()} />

@@ -1,11 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { onSpaceKey } from '../../utils/spaceKey';
 import Row from './Row';
 import Toggle from './Toggle';
 
 /** A Row that is a switch as a whole. `bare` drops the side padding, for use inside a form. */
 export default function SwitchRow({ label, hint, value, onChange, bare = false, style, ...rest }) {
-  const flip = () => !rest.disabled && onChange(!value);
   return (
     <Row
       role="switch"
@@ -15,8 +13,7 @@ export default function SwitchRow({ label, hint, value, onChange, bare = false, 
       label={label}
       hint={hint}
       right={<Toggle value={Boolean(value)} />}
-      onPress={flip}
-      onKeyDown={onSpaceKey(flip)}
+      onPress={() => onChange(!value)}
       style={[bare && styles.bare, style]}
       {...rest}
     />

@@ -60,7 +60,7 @@ function EventCard({ event, style }) {
             <Pill icon="checkmark-circle" tone="success" label={eventWords.status.going} />
           ) : null}
           <Pill icon="calendar-outline" label={formatWhen(event, now)} />
-          <Pill icon="location-outline" label={event.place.name} />
+          {event.place.name ? <Pill icon="location-outline" label={event.place.name} /> : null}
           {event.distanceBand ? (
             <Pill icon="navigate-outline" label={BAND_LABELS[event.distanceBand]} />
           ) : null}
@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   grow: { flex: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, minWidth: '35%' },
 });

@@ -5,7 +5,7 @@ import { recipientWords } from '../../constants/chatWords';
 import { skillRangeLabel, SPEEDS, TYPES } from '../../constants/chess';
 import { eventWords } from '../../constants/eventWords';
 import { useNow } from '../../hooks/useNow';
-import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
+import { radius, space, TOUCH_TARGET, useLargeText, useTheme } from '../../theme';
 import { dayHeading, formatTimeRange } from '../../utils/eventTime';
 import MessageButton from '../chat/MessageButton';
 import AppText from '../common/AppText';
@@ -19,8 +19,12 @@ const words = eventWords.detail;
 
 function Fact({ icon, label, value, hint, style }) {
   const { colors } = useTheme();
+  const isWide = useLargeText();
   return (
-    <View accessible style={[styles.fact, { backgroundColor: colors.fill }, style]}>
+    <View
+      accessible
+      style={[styles.fact, isWide && styles.wide, { backgroundColor: colors.fill }, style]}
+    >
       <View style={styles.factHead}>
         <Icon name={icon} size={18} tone="accent" />
         <AppText variant="caption" tone="muted">

@@ -5,11 +5,12 @@ import { eventWords } from '../../constants/eventWords';
 import { useEvent } from '../../hooks/useEvent';
 import { useNextEvent } from '../../hooks/useMyEvents';
 import { useNow } from '../../hooks/useNow';
-import { space, TOUCH_TARGET, useTheme } from '../../theme';
+import { space, TOUCH_TARGET, useLargeText, useTheme } from '../../theme';
 import { formatStart } from '../../utils/eventTime';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
+import IconButton from '../common/IconButton';
 
 const words = eventWords.myEvents;
 
@@ -17,11 +18,14 @@ function Bar({ event, style }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const now = useNow();
+  const isLarge = useLargeText();
   // Loaded ahead, so that its directions and attendees are there when the signal is not.
   useEvent(event.id);
 
   const when = isUnderWay(event, now) ? eventWords.status.onNow : formatStart(event, now);
   const line = [words.next, when, event.changedAt && eventWords.status.changed];
+  const showAll = () =>
+    navigation.navigate('MyEvents', { list: event.isGoing ? 'going' : 'hosting' });
 
   return (
     <View style={[styles.bar, { backgroundColor: colors.primaryTint }, style]}>
@@ -40,13 +44,11 @@ function Bar({ event, style }) {
           </AppText>
         </View>
       </Pressable>
-      <Button
-        variant="text"
-        label={words.title}
-        onPress={() =>
-          navigation.navigate('MyEvents', { list: event.isGoing ? 'going' : 'hosting' })
-        }
-      />
+      {isLarge ? (
+        <IconButton icon="calendar-outline" tone="primary" label={words.title} onPress={showAll} />
+      ) : (
+        <Button variant="text" label={words.title} onPress={showAll} />
+      )}
     </View>
   );
 }

@@ -18,12 +18,17 @@ export default function FindHeader({ origin, summary, view, onChangeArea, onChan
         style={({ pressed }) => [styles.area, pressed && styles.pressed]}
       >
         <View style={styles.name}>
-          <AppText variant="title" numberOfLines={1} style={styles.shrink}>
+          <AppText
+            variant="title"
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={1}
+            style={styles.shrink}
+          >
             {name}
           </AppText>
           <Icon name="chevron-down" tone="accent" />
         </View>
-        <AppText variant="small" tone="muted" numberOfLines={1}>
+        <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.4} numberOfLines={2}>
           {summary}
         </AppText>
       </Pressable>

@@ -1,4 +1,4 @@
-import { fonts, radius, space, useTheme } from '../../theme';
+import { fonts, radius, scalable, space, useTheme } from '../../theme';
 
 /** The browser's own picker. Its value has no zone, which is just what a venue's clock needs. */
 export default function StartPicker({ ref, label, value, isInvalid, noteId, onChange }) {
@@ -33,6 +33,6 @@ const box = {
   borderRadius: radius.field,
   borderStyle: 'solid',
   borderWidth: 1,
-  fontFamily: fonts.regular,
-  fontSize: 16,
+  // The date and time cannot wrap, and must fit a phone's width.
+  ...scalable({ fontFamily: fonts.regular, fontSize: 16 }, 1.5),
 };

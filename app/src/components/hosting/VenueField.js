@@ -16,17 +16,10 @@ export default function VenueField({ control, city, onDropPin }) {
   } = useController({ control, name: 'venue' });
 
   if (venue) {
-    const change = (
-      <Button
-        variant="text"
-        label={words.change}
-        aria-label={words.changePlace}
-        onPress={() => onChange(null)}
-      />
-    );
     return (
       <>
-        <VenueRow venue={venue} icon="checkmark" tone="success" right={change} />
+        <VenueRow venue={venue} icon="checkmark" tone="success" />
+        <Button compact variant="tinted" label={words.changePlace} onPress={() => onChange(null)} />
         <FieldNote error={error?.message} />
       </>
     );

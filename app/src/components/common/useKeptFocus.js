@@ -1,0 +1,2 @@
+/** Only a browser has a focus to lose. */
+export const useKeptFocus = () => undefined;
