@@ -1,4 +1,5 @@
 import { RATING_SOURCES, RELATIONSHIPS, SKILL_LEVELS, id, sessionRule } from '@local-chess/domain';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 // Response shapes that several features share. A field that is not listed is never sent.
@@ -53,7 +54,9 @@ export const me = z.object({
   whoSeesRsvps: z.string(),
 });
 
-export const toIso = (ms) => (ms == null ? null : new Date(ms).toISOString());
+// The same few instants are written again and again, and toISOString is slow.
+const isoTexts = new LRUCache({ max: 20_000, memoMethod: (ms) => new Date(ms).toISOString() });
+export const toIso = (ms) => (ms == null ? null : isoTexts.memo(ms));
 
 export const club = z.object({
   id: z.string(),

@@ -3,8 +3,8 @@ import PQueue from 'p-queue';
 
 const MAX_BATCH = 200;
 
-/** With two, the database writes one batch while the server prepares the next. */
-export const WRITE_LANES = 2;
+/** With several, the database writes one batch while the server prepares or answers another. */
+export const WRITE_LANES = 3;
 
 /**
  * Turns `run(items) -> results` into a function of one item. Calls that arrive while `lanes`

@@ -51,10 +51,16 @@ export class PreparingClient extends pg.Client {
   query(text, values) {
     const { stream } = this.connection;
     if (!stream.writableCorked) corkForThisTurn(stream);
-    return super.query({ name: statementNames.get(text), text, values }).catch((error) => {
-      // A migration changed the columns of a prepared statement. A new connection prepares anew.
-      if (error.code === STALE_STATEMENT) this.end();
-      throw error;
+    return new Promise((resolve, reject) => {
+      const query = new pg.Query(text, values, (error, result) => {
+        // A migration changed the columns of a prepared statement. A new connection prepares anew.
+        if (error?.code === STALE_STATEMENT) this.end();
+        if (error) reject(error);
+        else resolve(result);
+      });
+      // Set here, since pg copies an object of options slowly.
+      query.name = statementNames.get(text);
+      super.query(query);
     });
   }
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 // its length. It can then be compiled once here, and planned once by the database.
 
 /** Stands for a value that `pick(args)` takes from a statement's arguments at each call. */
-export class Slot {
+class Slot {
   constructor(pick, type = 'text') {
     this.pick = pick;
     this.type = type;

@@ -45,8 +45,9 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
 
   /** Decides a batch in order of arrival. */
   async function store(tx, sends) {
+    const { viewers, known, recent, threads, wantsPush } = await read(tx, sends, clock.now());
+    // Read again under the locks, so that a thread's times never run backwards.
     const now = clock.now();
-    const { viewers, known, recent, threads, wantsPush } = await read(tx, sends, now);
     const pushedIds = [];
     const touched = new Set();
     const rows = [];
@@ -81,7 +82,7 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
       if (count >= QUOTAS.messages.max) {
         return refused(id, 'rate_limited', {
           reason: 'messages',
-          retryAfterMs: firstAt + QUOTAS.messages.windowMs - now,
+          retryAfterMs: Math.max(0, firstAt + QUOTAS.messages.windowMs - now),
         });
       }
       if (!threads.has(pairKey(senderId, to)) && !(await openThread(sender, to))) {

@@ -3,7 +3,21 @@ import { containsText } from '../../db/textSearch.js';
 import { pageOf } from '../../paging.js';
 import { isNotBlocked } from '../../visibility/index.js';
 
-const usersWith = (db, ids) => db.selectFrom('users').selectAll().where('id', 'in', ids);
+// All that the rules ask of a player.
+const STANDING = [
+  'id',
+  'email',
+  'displayName',
+  'skillLevel',
+  'cityId',
+  'cityName',
+  'status',
+  'whoCanMessage',
+  'whoSeesRsvps',
+  'circleRevision',
+];
+
+const usersWith = (db, ids) => db.selectFrom('users').select(STANDING).where('id', 'in', ids);
 
 export const usersById = prepared((db, ids) =>
   usersWith(db, ids).where('displayName', 'is not', null).orderBy('searchName'),
