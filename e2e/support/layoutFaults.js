@@ -1,4 +1,4 @@
-/** Runs in the page, and names what spills, is cut off or is too small for a thumb. */
+/** Runs in the page, and names what spills, is cut off, is too small for a thumb or would fail on a phone. */
 export function layoutFaults() {
   const TOUCH_TARGET = 44;
   const CONTROLS =
@@ -15,6 +15,10 @@ export function layoutFaults() {
       faults.add(`"${name}" is only ${Math.round(box.width)} by ${Math.round(box.height)}`);
     }
     const isText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
+    // Text and TextInput carry a direction. Words in any other part are an error on a phone.
+    if (isText && element.matches('[class*=css-]') && !element.closest('[dir]:not(html)')) {
+      faults.add(`"${name}" is outside a Text`);
+    }
     if (!isControl && !isText) return;
     if (isText && style.overflowX === 'visible' && element.scrollWidth > element.clientWidth + 1) {
       faults.add(`"${name}" is wider than its box`);

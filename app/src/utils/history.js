@@ -29,6 +29,11 @@ export function withPage(history, { messages, nextCursor }) {
   return isOldest ? { ...merged, olderCursor: nextCursor } : merged;
 }
 
+/** Forgets what is older than `oldest`, for a history that would otherwise have a hole there. */
+export const since = ({ messages }, oldest) => ({
+  messages: messages.filter(({ seq }) => seq >= oldest),
+});
+
 /** Marks as read all that `readerId` was sent up to `seq`. */
 export const withRead = (history, { readerId, seq, readAt }) => ({
   ...history,

@@ -33,7 +33,6 @@ export default function Screen({
 
   return (
     <View style={styles.frame} {...arrival}>
-      {' '}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}

@@ -1,4 +1,11 @@
-import { catchUpSeq, withChanged, withMessages, withPage, withRead } from '../../utils/history';
+import {
+  catchUpSeq,
+  since,
+  withChanged,
+  withMessages,
+  withPage,
+  withRead,
+} from '../../utils/history';
 import { chatChannel } from './channel';
 import { fetchMessages } from './conversations';
 import { findUnsent, forgetUnsent, noteRefusal, resumeSending } from './delivery';
@@ -8,7 +15,12 @@ const THREADS_KEY = ['chat', 'thread'];
 export const threadKey = (userId) => [...THREADS_KEY, userId];
 export const historyKey = (conversationId) => ['chat', 'history', conversationId];
 
-/** Reads back from the newest message until it meets what the device has, and all that is unread. */
+const MOST_PAGES_BACK = 5;
+
+/**
+ * Reads back from the newest message until it meets what the device has, and all that is unread.
+ * After a flood it stops early, and the rest loads as the player scrolls.
+ */
 export async function catchUp(queryClient, conversationId, otherId) {
   const cached = () => queryClient.getQueryData(historyKey(conversationId));
   const target = catchUpSeq(cached());
@@ -16,11 +28,12 @@ export async function catchUp(queryClient, conversationId, otherId) {
     messages.at(-1).seq > target ||
     messages.filter(({ senderId }) => senderId === otherId).at(-1)?.readAt === null;
   const pages = [await fetchMessages(conversationId)];
-  while (pages.at(-1).nextCursor && stopsShort(pages.at(-1))) {
+  while (pages.length < MOST_PAGES_BACK && pages.at(-1).nextCursor && stopsShort(pages.at(-1))) {
     pages.push(await fetchMessages(conversationId, pages.at(-1).nextCursor));
   }
   // The cache is read again, since frames may have added to it meanwhile.
-  return pages.reduce(withPage, cached());
+  const oldest = pages.at(-1).messages.at(-1)?.seq;
+  return pages.reduce(withPage, oldest > target ? since(cached(), oldest) : cached());
 }
 
 export async function loadOlder(queryClient, conversationId) {

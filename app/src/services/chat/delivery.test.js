@@ -80,3 +80,15 @@ test('a catch-up reads back over several pages, until no hole is left', async ()
     olderCursor: 'before 3',
   });
 });
+
+test('a catch-up after a flood takes five pages, and leaves no hole', async () => {
+  fetchMessages.mockImplementation(async (_id, seq = 10_000) => ({
+    messages: [{ seq, senderId: 'ben', readAt: null }],
+    nextCursor: seq - 1,
+  }));
+  queryClient.setQueryData(KEY, { messages: [{ seq: 2 }, { seq: 1 }], olderCursor: null });
+
+  const { messages, olderCursor } = await catchUp(queryClient, 'with-ben', 'ben');
+  expect(messages.map(({ seq }) => seq)).toEqual([10_000, 9999, 9998, 9997, 9996]);
+  expect(olderCursor).toBe(9995);
+});
