@@ -80,12 +80,16 @@ export function useNearbyRefresh() {
   const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => {
-      for (const kind of ['pins', 'nearby', 'clubs']) {
-        queryClient.refetchQueries(
-          { queryKey: ['events', kind], type: 'active' },
-          { cancelRefetch: false },
-        );
-      }
+      // Sending takes a while, so the tab is shown first.
+      const timer = setTimeout(() => {
+        for (const kind of ['pins', 'nearby', 'clubs']) {
+          queryClient.refetchQueries(
+            { queryKey: ['events', kind], type: 'active' },
+            { cancelRefetch: false },
+          );
+        }
+      });
+      return () => clearTimeout(timer);
     }, [queryClient]),
   );
 }

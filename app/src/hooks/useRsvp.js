@@ -68,7 +68,7 @@ export function useRsvp(event, { warnOfOverlap = false } = {}) {
   return {
     ...useRsvpObstacle(event),
     isPending,
-    setGoing: (isGoing) => mutate({ before: event, isGoing }),
+    setGoing: (isGoing, onSettled) => mutate({ before: event, isGoing }, { onSettled }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@local-chess/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { playerStorage } from './deviceStore';
 
@@ -8,6 +8,13 @@ const KEPT_MS = 7 * DAY_MS;
 const PAINT_WAIT_MS = 120;
 // Raise this when a persisted reply changes shape, so that older copies are dropped.
 const CACHE_VERSION = '1';
+
+// By default each change to the cache gets a timer, and so a render, of its own. One tap makes several.
+const dueNotices = [];
+notifyManager.setScheduler((notify) => {
+  if (dueNotices.push(notify) > 1) return;
+  setTimeout(() => dueNotices.splice(0).forEach((due) => due()));
+});
 
 const isRefusal = (error) => error?.status >= 400 && error.status < 500;
 

@@ -43,7 +43,7 @@ async function retryWhenBusy(error, retries = 0, waitedMs = 0) {
 
 /** An axios client aimed at our server. */
 export function createClient() {
-  const client = create({ timeout: TIMEOUT_MS });
+  const client = create({ timeout: TIMEOUT_MS, withXSRFToken: false });
   client.interceptors.request.use((request) => ({ ...request, baseURL: serverUrl() }));
   client.interceptors.response.use(null, retryWhenBusy);
   return client;

@@ -34,6 +34,9 @@ const browserProps = (send) => ({
   },
 });
 
+// A browser would move the focus to the button, which closes a phone's keyboard after each message.
+const KEEPS_FOCUS = Platform.select({ web: { onMouseDown: (event) => event.preventDefault() } });
+
 export default function Composer({ to, conversationId, autoFocus }) {
   const { colors, dark } = useTheme();
   const composer = useComposer(to, conversationId);
@@ -97,6 +100,7 @@ export default function Composer({ to, conversationId, autoFocus }) {
           label={words.send}
           disabled={!composer.canSend}
           onPress={composer.sendDraft}
+          {...KEEPS_FOCUS}
           style={{ backgroundColor: colors.primary }}
         />
       </View>

@@ -58,7 +58,7 @@ export default function Transcript({ rows, other, older }) {
         keyExtractor={byId}
         renderItem={renderRow}
         initialNumToRender={14}
-        windowSize={7}
+        windowSize={5}
         maintainVisibleContentPosition={HOLD_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={DISMISS_KEYBOARD}

@@ -32,7 +32,7 @@ export default function Screen({
   const chrome = { backgroundColor: colors.card, borderColor: colors.border };
 
   return (
-    <View style={styles.frame} {...arrival}>
+    <View {...arrival} style={[styles.frame, arrival?.style]}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}

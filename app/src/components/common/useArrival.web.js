@@ -44,7 +44,8 @@ export function useArrival(title) {
     role: 'main',
     tabIndex: -1,
     // A tab that is not in front is only covered, so Tab would still walk through it.
-    inert: !isInFront,
+    // `inert` would stop that too, but restyles the whole screen at each switch.
+    style: isInFront ? null : { contentVisibility: 'hidden' },
     'aria-label': title,
     // React also reports the focus in a screen's sheets, which lie outside its frame.
     onFocus({ target }) {

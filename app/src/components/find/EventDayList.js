@@ -1,6 +1,6 @@
 import { isUnderWay } from '@local-chess/domain';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { findWords } from '../../constants/findWords';
 import { space } from '../../theme';
 import { dayHeading } from '../../utils/eventTime';
@@ -25,7 +25,7 @@ function withHeadings(events, now) {
 
 const renderRow = ({ item: { heading, event } }) =>
   event ? (
-    <EventCard event={event} />
+    <EventCard event={event} style={styles.card} />
   ) : (
     <AppText role="heading" aria-level={2} variant="heading">
       {heading}
@@ -51,4 +51,10 @@ export default function EventDayList({ query, events, clubs, now, empty }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: POST_BUTTON_SIZE + 2 * space.xl } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: POST_BUTTON_SIZE + 2 * space.xl },
+  // A browser then lays out and paints only the cards near the screen.
+  card: Platform.select({
+    web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 320px' },
+  }),
+});

@@ -45,6 +45,8 @@ export default function GlSurface(props) {
       maxZoom: MAX_ZOOM,
       maxPitch: 0,
       dragRotate: false,
+      // The library's own watcher would also redraw a map that has just been hidden or removed.
+      trackResize: false,
       interactive: mode !== 'still',
       // Inside a form, the wheel belongs to the page.
       scrollZoom: mode === 'full',
