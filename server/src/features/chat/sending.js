@@ -48,7 +48,6 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
     const { viewers, known, recent, threads, wantsPush } = await read(tx, sends, clock.now());
     // Read again under the locks, so that a thread's times never run backwards.
     const now = clock.now();
-    const pushedIds = [];
     const touched = new Set();
     const rows = [];
 
@@ -117,7 +116,6 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
           from: sender,
           createdAt: now,
         });
-        pushedIds.push(to);
       }
       return null;
     }
@@ -127,7 +125,6 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
     if (!rows.length) return answers;
 
     await Promise.all([queries.insertMessages(tx, rows), queries.saveThreads(tx, [...touched])]);
-    notifications.announce(tx, pushedIds);
     return answers;
   }
 

@@ -61,7 +61,7 @@ export function createSeating(parts) {
     for (const id of eventIds) announcements.changed(tx, { id });
 
     const firstIds = new Set(saved.map(({ noticeId }) => noticeId));
-    const told = seated.flatMap(({ viewer, card, noticeId }, index) => {
+    const hostIds = seated.flatMap(({ viewer, card, noticeId }, index) => {
       if (!firstIds.has(noticeId)) return [];
       // A friend who has a block with the host must not hear of the event.
       const friends = friendIds[index].filter(
@@ -75,9 +75,9 @@ export function createSeating(parts) {
         detail: { title: card.title, startLocal: card.startLocal },
         createdAt: now,
       });
-      return card.hostId === viewer.id ? friends : [...friends, card.hostId];
+      return card.hostId === viewer.id || friends.includes(card.hostId) ? [] : [card.hostId];
     });
-    notifications.announce(tx, distinct(told));
+    notifications.announce(tx, distinct(hostIds));
   }
 
   /** RSVPs that arrive together share one set of locks and one commit. */

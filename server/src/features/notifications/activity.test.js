@@ -50,6 +50,19 @@ test("a friend's RSVP is listed as it was pushed, once, and the host hears of it
   assert.deepEqual(await rsvpNewsOf(ann), []);
 });
 
+test('an RSVP reaches a friend as a push alone, and the host as a change to Activity', async (t) => {
+  const { host, ann, ben, annJoins } = await startScene(t);
+  await befriend(ann, ben);
+  const [bens, hosts] = [await ben.connect(), await host.connect()];
+  await annJoins('Blitz');
+  await hosts.received('activity:changed');
+  await bens.received('push');
+  bens.send({ type: 'ping' });
+  await bens.received('pong');
+  assert.deepEqual(bens.ofType('activity:changed'), []);
+  assert.deepEqual(hosts.ofType('push'), []);
+});
+
 test('a host who is also a friend gets one entry, whatever the switch says', async (t) => {
   const { host, ann, annJoins } = await startScene(t);
   await befriend(host, ann);

@@ -10,7 +10,7 @@ export function createNotifications(parts) {
   const { db, transact, bus, clock } = parts;
   const activity = createActivity(parts);
 
-  /** Tells players that their Activity list has changed. */
+  /** Tells players that their Activity list has changed. A push says so by itself. */
   const announce = (tx, userIds) =>
     bus.send(tx, userIds.map(topics.user), { type: 'activity:changed' });
 
@@ -57,7 +57,7 @@ export function createNotifications(parts) {
     }
     announce(
       tx,
-      stored.map(({ userId }) => userId),
+      stored.filter((notice) => !pushes(notice)).map(({ userId }) => userId),
     );
   }
 
