@@ -16,6 +16,17 @@ const unreadOf = async (player) => (await player.get('/conversations')).unread;
 const alertsOf = async (player) =>
   (await player.get('/me/notifications')).notifications.filter(({ type }) => type === 'newMessage');
 
+test('Send leaves the focus in the composer, so the keyboard stays open', async ({
+  ann,
+  ben,
+  open,
+}) => {
+  const page = await open(ann, threadWith(ben));
+  await write(page, 'e4');
+  await expect(bubble(page, /e4.*Sent$/)).toBeVisible();
+  await expect(composer(page)).toBeFocused();
+});
+
 test('check 10: after B blocks A, A can neither open the profile nor send a message', async ({
   ann,
   ben,

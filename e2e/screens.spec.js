@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures.js';
 import { layoutFaults } from './support/layoutFaults.js';
 import { button, dialog } from './support/locators.js';
 import { buildScene, MODERATOR_EMAIL } from './support/scene.js';
-import { signedOutTour, tourOf } from './support/tour.js';
+import { newcomerTour, signedOutTour, tourOf } from './support/tour.js';
 
 /** A folder. When set, every stop is also pictured there in every view. */
 const { SCREENSHOTS } = process.env;
@@ -98,6 +98,11 @@ function routeNames() {
 
 test('signing in holds at every size, in the dark and under axe', async ({ page }) => {
   expect(await faultsAlong(page, signedOutTour())).toEqual([]);
+});
+
+test('an empty city holds at every size, in the dark and under axe', async ({ player, open }) => {
+  const page = await open(await player({ name: 'Newcomer' }), '/health');
+  expect(await faultsAlong(page, newcomerTour())).toEqual([]);
 });
 
 test('every screen and sheet holds at every size, in the dark and under axe', async ({

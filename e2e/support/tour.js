@@ -22,6 +22,24 @@ export const signedOutTour = () => ({
   Onboarding: [type('Code', STAND_IN_CODE), press('Sign in'), type('Your city', 'San')],
 });
 
+export const newcomerTour = () => ({
+  'Map empty': ['/', (page) => page.getByText(/^No chess near you yet/).waitFor()],
+  'Map list empty': [press('List')],
+  'Players empty': [openTab('Players')],
+  'Messages empty': [openTab('Messages')],
+  'Activity empty': [openTab('Profile'), press(/^Activity/)],
+  'Map offline': [
+    press('Back'),
+    openTab('Map'),
+    (page) => page.context().setOffline(true),
+    (page) =>
+      page
+        .getByText(/^Offline/)
+        .first()
+        .waitFor(),
+  ],
+});
+
 export const tourOf = ({ wide, asker, stranger, joined, hosted, full, myClub, otherClub }) => ({
   Map: ['/', (page) => button(page, /events at/).waitFor()],
   'Map venue sheet': [press(/events at/)],

@@ -10,7 +10,7 @@ import InboxScreen from '../screens/chat/InboxScreen';
 import FindScreen from '../screens/find/FindScreen';
 import PlayersScreen from '../screens/players/PlayersScreen';
 import MyProfileScreen from '../screens/profile/MyProfileScreen';
-import { typography, useTheme } from '../theme';
+import { scalable, typography, useTheme } from '../theme';
 import { tabLayout } from './frameFirst';
 
 const Tab = createBottomTabNavigator();
@@ -44,7 +44,7 @@ export default function HomeTabs() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.captionStrong,
+        tabBarLabelStyle: scalable(typography.captionStrong, 1.2),
         tabBarBadgeStyle: { color: colors.onPrimary, boxShadow: `0 0 0 2px ${colors.card}` },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}

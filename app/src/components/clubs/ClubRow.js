@@ -3,12 +3,12 @@ import { BAND_LABELS, TYPES } from '../../constants/chess';
 import { VERIFICATIONS } from '../../constants/clubWords';
 import Row from '../common/Row';
 
-export default function ClubRow({ club }) {
+export default function ClubRow({ club, numberOfLines }) {
   const navigation = useNavigation();
   const facts = [
     VERIFICATIONS[club.verification].label,
-    club.place.name,
     BAND_LABELS[club.distanceBand],
+    club.place.name,
   ];
   return (
     <Row
@@ -16,6 +16,7 @@ export default function ClubRow({ club }) {
       tone={TYPES.club.tone}
       label={club.name}
       hint={facts.filter(Boolean).join(' · ')}
+      numberOfLines={numberOfLines}
       onPress={() => navigation.navigate('Club', { id: club.id })}
     />
   );

@@ -13,7 +13,7 @@ export default function NearbyClubs({ clubs }) {
   return (
     <Section flush title={words.nearby}>
       {shown.map((club) => (
-        <ClubRow key={club.id} club={club} />
+        <ClubRow key={club.id} club={club} numberOfLines={1} />
       ))}
       {shown.length < clubs.length ? (
         <Button

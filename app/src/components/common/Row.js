@@ -9,6 +9,7 @@ export default function Row({
   icon,
   label,
   hint,
+  numberOfLines,
   value,
   tone = 'primary',
   right,
@@ -30,11 +31,15 @@ export default function Row({
         </View>
       ) : null}
       <View style={styles.words}>
-        <AppText variant="label" tone={ink === colors.error ? 'error' : 'text'}>
+        <AppText
+          variant="label"
+          tone={ink === colors.error ? 'error' : 'text'}
+          numberOfLines={numberOfLines}
+        >
           {label}
         </AppText>
         {hint ? (
-          <AppText variant="small" tone="muted">
+          <AppText variant="small" tone="muted" numberOfLines={numberOfLines}>
             {hint}
           </AppText>
         ) : null}
