@@ -3,32 +3,56 @@ import { fromExcluded, insertRows, prepared, rowsOf } from '../../db/statements.
 import { pageOf } from '../../paging.js';
 import { containsText } from '../../db/textSearch.js';
 import { isNotBlocked } from '../../visibility/index.js';
+import { isSwitchedOn } from '../notifications/service.js';
 
-const COUNTERS = {
-  unread: 'integer',
-  hasWritten: 'integer',
-  lastSeq: 'integer',
-  lastMessageAt: 'bigint',
-  noticeId: 'text',
-  noticeAt: 'bigint',
-};
-const PAIR = { userId: 'text', otherId: 'text' };
+const SEND = { id: 'text', senderId: 'text', to: 'text' };
 
-export const threadsOfPairs = prepared((tx, pairs) =>
-  tx
-    .selectFrom('threads')
-    .selectAll()
-    .where(sql`("userId", "otherId") in (${rowsOf(pairs, PAIR)})`),
-);
+/**
+ * For each send, all that it is decided on besides the two players: the recipient's side of the
+ * thread, if there is one, and what the sender has written since the instant `since`.
+ */
+export const groundsFor = prepared((tx, sends, since, now) => {
+  const ofRecent = (figure) =>
+    sql`(select ${figure} from messages where "senderId" = sends."senderId" and "sentAt" > ${since})`;
+  const isViewed = sql`exists (select 1 from "threadViews" where "userId" = sends."to"
+    and "conversationId" = threads."conversationId" and "expiresAt" > ${now})`;
+  return tx
+    .with(`sends(${Object.keys(SEND)})`, () => sql`(${rowsOf(sends, SEND)})`)
+    .selectFrom('sends')
+    .leftJoin('threads', (join) =>
+      join.onRef('userId', '=', 'sends.to').onRef('otherId', '=', 'sends.senderId'),
+    )
+    .select(['senderId', 'to', 'conversationId', 'lastSeq'])
+    .select([
+      sql`(select id from messages where id = sends.id)`.as('storedId'),
+      ofRecent(sql`count(*)`).as('count'),
+      ofRecent(sql`min("sentAt")`).as('firstAt'),
+      sql`${isSwitchedOn('newMessage', 'sends.to')} and "isMuted" is distinct from 1
+        and not ${isViewed}`.as('wantsPush'),
+    ]);
+});
 
-export const saveThreads = prepared((tx, rows) =>
+/** Opens each side of a thread, or adds to it: `unread` is what is new, and a notice stays until the next. */
+export const advanceThreads = prepared((tx, rows) =>
   insertRows(tx, 'threads', rows, {
-    ...PAIR,
+    userId: 'text',
+    otherId: 'text',
     conversationId: 'text',
     isMuted: 'integer',
-    ...COUNTERS,
+    unread: 'integer',
+    hasWritten: 'integer',
+    lastSeq: 'integer',
+    lastMessageAt: 'bigint',
+    noticeId: 'text',
+    noticeAt: 'bigint',
   }).onConflict((conflict) =>
-    conflict.columns(Object.keys(PAIR)).doUpdateSet(fromExcluded(Object.keys(COUNTERS))),
+    conflict.columns(['userId', 'otherId']).doUpdateSet((eb) => ({
+      ...fromExcluded(['lastSeq', 'lastMessageAt'])(eb),
+      unread: sql`threads.unread + excluded.unread`,
+      hasWritten: sql`threads."hasWritten" | excluded."hasWritten"`,
+      noticeId: eb.fn.coalesce('excluded.noticeId', 'threads.noticeId'),
+      noticeAt: eb.fn.coalesce('excluded.noticeAt', 'threads.noticeAt'),
+    })),
   ),
 );
 
@@ -149,19 +173,6 @@ export const messagePage = (db, conversationId, paging) =>
     },
   );
 
-export const sentSince = prepared((tx, senderIds, since) =>
-  tx
-    .selectFrom('messages')
-    .select(({ fn }) => [
-      'senderId as id',
-      fn.countAll().as('count'),
-      fn.min('sentAt').as('firstAt'),
-    ])
-    .where('senderId', 'in', senderIds)
-    .where('sentAt', '>', since)
-    .groupBy('senderId'),
-);
-
 /** The unread messages are the latest ones received, so older rows are never scanned. */
 export function markRead(tx, { conversationId, userId, unread }, readAt) {
   const latest = tx
@@ -182,11 +193,3 @@ export const saveView = (db, view) =>
 
 export const deleteView = (db, socketId) =>
   db.deleteFrom('threadViews').where('socketId', '=', socketId).execute();
-
-export const viewsOf = prepared((tx, userIds, now) =>
-  tx
-    .selectFrom('threadViews')
-    .select(['userId', 'conversationId'])
-    .where('userId', 'in', userIds)
-    .where('expiresAt', '>', now),
-);

@@ -1,3 +1,4 @@
+import { DEFAULT_NOTIFICATION_PREFS } from '@local-chess/domain';
 import { sql } from 'kysely';
 import { fromExcluded, insertRows, prepared } from '../../db/statements.js';
 import { pageOf } from '../../paging.js';
@@ -8,6 +9,11 @@ const FED = ['id', 'type', 'actorId', 'eventId', 'createdAt'];
 export const prefsOf = prepared((db, userIds) =>
   db.selectFrom('notificationPrefs').selectAll().where('userId', 'in', userIds),
 );
+
+/** SQL condition: the player in `column` has this switch on. */
+export const isSwitchedOn = (name, column) =>
+  sql`coalesce((select "isOn" from "notificationPrefs" where "userId" = ${sql.ref(column)}
+    and name = ${sql.lit(name)}), ${sql.lit(+DEFAULT_NOTIFICATION_PREFS[name])}) = 1`;
 
 export const savePrefs = (db, rows) =>
   db

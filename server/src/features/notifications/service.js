@@ -6,6 +6,8 @@ import { createActivity } from './activity.js';
 import { asNotice, withStart } from './notice.js';
 import * as queries from './queries.js';
 
+export { isSwitchedOn } from './queries.js';
+
 export function createNotifications(parts) {
   const { db, transact, bus, clock } = parts;
   const activity = createActivity(parts);
