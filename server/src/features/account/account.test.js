@@ -106,3 +106,27 @@ test("an export holds what a player wrote, and nobody else's address", async (t)
   );
   assert.doesNotMatch(JSON.stringify(body), new RegExp(`${ann.email}|passwordHash`));
 });
+
+test('an export holds the requests, invitations and blocks that a player made, and none against them', async (t) => {
+  const { world, leaver, ann, future } = await busyPlayer(t);
+  const [asked, blocked, blocker] = [
+    await world.player(),
+    await world.player(),
+    await world.player(),
+  ];
+  await leaver.post(`/friends/${asked.id}`);
+  await leaver.post(`/events/${future.id}/invitations`, { userIds: [ann.id] });
+  await leaver.put(`/blocks/${blocked.id}`);
+  await blocker.put(`/blocks/${leaver.id}`);
+  const { body } = await leaver.get('/me/export');
+  assert.deepEqual(
+    body.sentFriendRequests.map(({ id }) => id),
+    [asked.id],
+  );
+  assert.deepEqual(body.records.sentInvitations, [{ eventId: future.id, userId: ann.id }]);
+  assert.deepEqual(
+    body.records.blocks.map(({ blockedId }) => blockedId),
+    [blocked.id],
+  );
+  assert.doesNotMatch(JSON.stringify(body), new RegExp(blocker.id));
+});

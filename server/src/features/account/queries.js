@@ -1,4 +1,5 @@
 import { containsText } from '../../db/textSearch.js';
+import { isNotBlocked } from '../../visibility/index.js';
 
 /** Deletes the user, which cascades, and the rows that name them without a foreign key. */
 export async function eraseUser(tx, { id, email }) {
@@ -18,7 +19,8 @@ export async function eraseUser(tx, { id, email }) {
   await tx.deleteFrom('users').where('id', '=', id).execute();
 }
 
-// What a player gave us, by name: the table, the column that names them, and the columns to hand out.
+// What a player gave us, by name: the table, the column that names them, the columns to hand out,
+// and any of those that names another player, whom a block hides.
 const SUPPLIED = {
   hostedEvents: [
     'events',
@@ -26,7 +28,10 @@ const SUPPLIED = {
     'id type title description placeId startAt endAt timeControl skillMin skillMax capacity hostNote cancelReason',
   ],
   pinnedPlaces: ['places', 'authorId', 'id name address lat lng'],
-  rsvps: ['rsvps', 'userId', 'eventId state bringsSet bringsClock note createdAt'],
+  rsvps: ['rsvps', 'userId', 'eventId state bringsSet bringsClock emailChanges note createdAt'],
+  seatAlerts: ['seatAlerts', 'userId', 'eventId'],
+  sentInvitations: ['invitations', 'senderId', 'eventId userId', 'userId'],
+  blocks: ['blocks', 'blockerId', 'blockedId createdAt'],
   sentMessages: ['messages', 'senderId', 'id conversationId text sentAt'],
   clubs: ['organisers', 'userId', 'clubId state note'],
   reports: ['reports', 'reporterId', 'targetType reason createdAt'],
@@ -34,11 +39,12 @@ const SUPPLIED = {
 
 export async function suppliedBy(db, userId) {
   const lists = {};
-  for (const [name, [table, owner, columns]] of Object.entries(SUPPLIED)) {
+  for (const [name, [table, owner, columns, other]] of Object.entries(SUPPLIED)) {
     lists[name] = await db
       .selectFrom(table)
       .select(columns.split(' '))
       .where(owner, '=', userId)
+      .$if(Boolean(other), (query) => query.where(isNotBlocked(userId, other)))
       .execute();
   }
   return lists;

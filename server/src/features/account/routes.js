@@ -8,6 +8,7 @@ const myData = z.object({
   notificationPrefs,
   ratings: z.array(ratingLink),
   friends: players,
+  sentFriendRequests: players,
   records: z.record(z.string(), z.array(z.looseObject({}))),
 });
 

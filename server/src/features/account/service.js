@@ -31,11 +31,13 @@ export function createAccount(parts) {
 
     async export(user) {
       const supplied = Object.entries(await queries.suppliedBy(db, user.id));
+      const ties = await friends.list(user);
       return {
         account: players.asMe(user),
         notificationPrefs: await notifications.prefs(user.id),
         ratings: await ratings.shownTo(user.id, user.id),
-        friends: (await friends.list(user)).friends,
+        friends: ties.friends,
+        sentFriendRequests: ties.outgoing,
         records: Object.fromEntries(supplied.map(([name, rows]) => [name, rows.map(withIsoTimes)])),
       };
     },
