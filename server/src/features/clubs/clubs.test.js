@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@local-chess/domain';
+import { DAY_MS, QUOTAS } from '@local-chess/domain';
 import { startWorld } from '../../testing/world.js';
 
 const place = { name: 'Hall', address: 'High Street 1', lat: 51.507, lng: -0.128 };
@@ -117,4 +117,12 @@ test('an approved claim lets a player post a tournament, which visitors can hear
       ({ type }) => type === 'clubNews',
     ),
   );
+});
+
+test('claims count as posts, so one player cannot flood the moderators', async (t) => {
+  const { ann, url, verify } = await clubWorld(t);
+  await verify();
+  for (let claims = 0; claims < QUOTAS.posts.max; claims++)
+    assert.equal((await ann.post(`${url}/claim`, {})).status, 204);
+  assert.equal((await ann.post(`${url}/claim`, {})).status, 429);
 });

@@ -198,6 +198,7 @@ export function createClubs(parts) {
         const { viewer, club } = await lockAs(tx, user, id);
         requireSeen(viewer, club);
         if (viewer.organises(id)) throw conflict('You organise this club already.');
+        await events.spendPost(tx, user.id);
         await queries.saveOrganiser(tx, { clubId: id, userId: user.id, state: 'claiming', note });
       }),
 
