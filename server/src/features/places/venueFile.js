@@ -1,3 +1,4 @@
+import { TextDecoder, getBOMEncoding } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 
 const COLUMN_NAMES = {
@@ -8,12 +9,9 @@ const COLUMN_NAMES = {
 };
 
 function decode(bytes, encoding) {
-  // Excel's "Unicode text" starts with this mark.
-  const isUtf16 = bytes[0] === 0xff && bytes[1] === 0xfe;
-  const decoder = new TextDecoder(encoding ?? (isUtf16 ? 'utf-16le' : 'utf-8'), { fatal: true });
+  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? encoding, { fatal: true });
   try {
-    // Unless it streams, Node 20 reads Windows-1252 as Latin-1.
-    return decoder.decode(bytes, { stream: true }) + decoder.decode();
+    return decoder.decode(bytes);
   } catch {
     throw new Error(
       `The file is not ${decoder.encoding} text. Save it as UTF-8, or name its encoding, as in --encoding windows-1252.`,
