@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { DEFAULT_MIGRATION_TABLE, Kysely, Migrator, NO_MIGRATIONS, SqliteDialect } from 'kysely';
+import { isTextIndex } from './textSearch.js';
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
@@ -47,6 +48,12 @@ export async function createAt(db, version, fill) {
   });
 }
 
+/** The names of a database's tables, without its views and indexes. */
+export const recordTables = async (db) =>
+  (await db.introspection.getTables())
+    .filter(({ name, isView }) => !isView && !isTextIndex(name))
+    .map(({ name }) => name);
+
 function describe(file, name) {
   const references = file.pragma(`foreign_key_list("${name}")`);
   const columns = file.pragma(`table_info("${name}")`).map((column) => {
@@ -79,7 +86,7 @@ export async function tablesAt(version) {
     for (const { references } of table.columns) if (references) visit(references.table);
     ordered.push(table);
   }
-  for (const { name, isView } of await db.introspection.getTables()) if (!isView) visit(name);
+  (await recordTables(db)).forEach(visit);
   await db.destroy();
   return ordered;
 }

@@ -1,5 +1,5 @@
 import { connect } from '../db/index.js';
-import { createAt, tablesAt } from '../db/schema.js';
+import { createAt, recordTables, tablesAt } from '../db/schema.js';
 
 // What a careless copy would change: quotes, escapes, line breaks and characters beyond ASCII.
 const AWKWARD = `'"\\ \n\r\t\u2028 ♞ 東京 🙂`;
@@ -63,8 +63,8 @@ export async function writeRecords(config, version, records) {
 export async function readRecords(config) {
   const { db, close } = await connect(config);
   const records = {};
-  for (const { name, isView } of await db.introspection.getTables()) {
-    if (!isView) records[name] = inOrder(await db.selectFrom(name).selectAll().execute());
+  for (const name of await recordTables(db)) {
+    records[name] = inOrder(await db.selectFrom(name).selectAll().execute());
   }
   await close();
   return records;

@@ -1,5 +1,6 @@
 import { cellOf, cellsAround, RADIUS_KM } from '@local-chess/domain';
 import { sql } from 'kysely';
+import { containsText, narrowedTo } from '../../db/textSearch.js';
 import { venueKey } from './ranking.js';
 
 const PLACE_COLUMNS = ['id', 'name', 'address', 'lat', 'lng', 'cityName', 'timeZone'];
@@ -38,13 +39,8 @@ const isAround = (point, radiusKm) => (eb) =>
     eb('lat', '<=', point.lat + radiusKm / MIN_KM_PER_DEGREE),
   ]);
 
-// `words` come from a search key, so hold no wildcards.
-const hasWords = (words) => (eb) =>
-  eb.and(words.map((word) => eb('searchKey', 'like', `%${word}%`)));
-
-const standingPins = (db) =>
-  db
-    .selectFrom('places')
+const standingPins = (places) =>
+  places
     .select([...PLACE_COLUMNS, 'searchKey', 'authorId', 'spotId'])
     .where((eb) => isStanding(eb, 'places'));
 
@@ -56,33 +52,35 @@ export const findUsablePlace = (db, userId, id) =>
     .where(isUsableBy(userId))
     .executeTakeFirst();
 
-/** The pins that search may show a player. */
-export const findOfferedPins = (db, userId, { words, near }) =>
-  standingPins(db)
-    .where(isUsableBy(userId))
-    .where(hasWords(words))
-    .$if(Boolean(near), (query) => query.where(isAround(near, RADIUS_KM)))
-    .orderBy('createdAt', 'desc')
-    .limit(MAX_CANDIDATES)
-    .execute();
-
 const roughDistanceFrom = ({ lat, lng }) =>
   sql`abs(lat - ${lat}) + abs(lng - ${lng}) * ${Math.cos((lat * Math.PI) / 180)}`;
 
-/** The nearest imported venues that match, or with no position, those with the shortest names. */
-export const findImportedVenues = (db, { words, near }) =>
-  db
-    .selectFrom('places')
-    .select(PLACE_COLUMNS)
-    .where('source', '=', 'import')
-    .where(hasWords(words))
-    .$if(Boolean(near), (query) => query.where(isAround(near, RADIUS_KM)))
-    .orderBy(near ? roughDistanceFrom(near) : sql`length(name)`)
-    .limit(MAX_CANDIDATES)
-    .execute();
+/**
+ * The pins that search may show a player, and the imported venues, that hold all `words`: the newest
+ * pins, and the nearest venues or else those with the shortest names. `anyFew` takes that many of
+ * each as they come, which spares reading every match.
+ */
+export async function findVenues(db, userId, { words, near, anyFew }) {
+  const matches = db
+    .selectFrom(near ? 'places' : await narrowedTo(db, 'places', words))
+    .where((eb) => eb.and(words.map((word) => containsText('searchKey', word))))
+    .$if(Boolean(near), (query) => query.where(isAround(near, RADIUS_KM)));
+  const first = (query, ...order) =>
+    (anyFew ? query.limit(anyFew) : query.orderBy(...order).limit(MAX_CANDIDATES)).execute();
+  return [
+    ...(await first(standingPins(matches).where(isUsableBy(userId)), 'createdAt', 'desc')),
+    ...(await first(
+      matches.select(PLACE_COLUMNS).where('source', '=', 'import'),
+      near ? roughDistanceFrom(near) : sql`length(name)`,
+    )),
+  ];
+}
 
 export const findPinsAround = (db, point, radiusKm) =>
-  standingPins(db).where(isAround(point, radiusKm)).orderBy('createdAt').execute();
+  standingPins(db.selectFrom('places'))
+    .where(isAround(point, radiusKm))
+    .orderBy('createdAt')
+    .execute();
 
 /** Two hosts may be first to use a bundled venue at once, so an existing id is left alone. */
 export async function insertPlaces(db, places) {

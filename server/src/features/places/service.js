@@ -4,10 +4,9 @@ import { invalid } from '../../errors.js';
 import { searchKey } from '../../gazetteer/searchKey.js';
 import {
   allCredits,
-  findImportedVenues,
-  findOfferedPins,
   findPinsAround,
   findUsablePlace,
+  findVenues,
   forgetPin,
   insertPlace,
   pinsOf,
@@ -23,15 +22,12 @@ const MAX_DISTANT_VENUES = 3;
 export function createPlaces({ db, gazetteer, clock }) {
   const starterVenues = loadStarterVenues(gazetteer);
 
-  async function matchingVenues(userId, words, near) {
+  async function matchingVenues(userId, wanted) {
+    const { words, near } = wanted;
     const bundled = [...starterVenues.values()].filter((venue) =>
       words.every((word) => venue.searchKey.includes(word)),
     );
-    const venues = [
-      ...bundled,
-      ...(await findOfferedPins(db, userId, { words, near })),
-      ...(await findImportedVenues(db, { words, near })),
-    ];
+    const venues = [...bundled, ...(await findVenues(db, userId, wanted))];
     return near ? venues.filter((venue) => distanceKm(venue, near) <= RADIUS_KM) : venues;
   }
 
@@ -40,10 +36,10 @@ export function createPlaces({ db, gazetteer, clock }) {
     const listsNearby = near && text === '';
     if (words.length === 0 && !listsNearby) return [];
 
-    let venues = await matchingVenues(userId, words, near);
+    let venues = await matchingVenues(userId, { words, near });
     if (venues.length === 0 && near && !listsNearby) {
       // A host may name a venue for a trip, but "park" should not list the parks of the world.
-      const distant = await matchingVenues(userId, words);
+      const distant = await matchingVenues(userId, { words, anyFew: MAX_DISTANT_VENUES + 1 });
       if (distant.length <= MAX_DISTANT_VENUES) venues = distant;
     }
     return firstDistinct(rankVenues(venues, { words, near, userId }), MAX_VENUES).map(toPlace);

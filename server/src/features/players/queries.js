@@ -1,5 +1,5 @@
 import { prepared } from '../../db/statements.js';
-import { containsText } from '../../db/textSearch.js';
+import { containsText, narrowedTo } from '../../db/textSearch.js';
 import { pageOf } from '../../paging.js';
 import { isNotBlocked } from '../../visibility/index.js';
 
@@ -29,9 +29,9 @@ export const lockUsers = prepared((tx, ids) => usersWith(tx, ids).orderBy('id').
 export const updateUser = (tx, id, changes) =>
   tx.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
 
-export function searchCity(db, user, { text, skill, after, limit }) {
+export async function searchCity(db, user, { text, skill, after, limit }) {
   const query = db
-    .selectFrom('users')
+    .selectFrom(await narrowedTo(db, 'users', [text]))
     .selectAll()
     .where('cityId', '=', user.cityId)
     .where(containsText('searchName', text))
