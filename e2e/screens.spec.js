@@ -37,7 +37,9 @@ const drawnScreen = (page) => page.getByRole('heading').or(button(page, 'Post me
 async function settle(page) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.evaluate(async () => {
-    await Promise.allSettled(document.getAnimations().map(({ finished }) => finished));
+    // Those of a covered screen never report their end.
+    const shown = document.getAnimations().filter(({ effect }) => effect.target.checkVisibility());
+    await Promise.allSettled(shown.map(({ finished }) => finished));
     await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
   });
 }

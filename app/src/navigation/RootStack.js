@@ -3,12 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useLiveConnection } from '../hooks/useLiveConnection';
 import { useTheme } from '../theme';
+import { coveredLayout, coveringOptions } from './covering';
 import { stackLayout } from './frameFirst';
 import HomeTabs from './HomeTabs';
 import { createLinking } from './linking';
 import { routes } from './routes';
 
 const Stack = createNativeStackNavigator();
+const SCREEN_OPTIONS = { headerShown: false, ...coveringOptions };
 // Each screen names the page after its own title.
 const DOCUMENT_TITLE = { enabled: false };
 
@@ -29,8 +31,8 @@ export default function RootStack() {
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={HomeTabs} />
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={HomeTabs} layout={coveredLayout} />
         {routes.map(({ path: _path, ...screen }) => (
           <Stack.Screen key={screen.name} layout={stackLayout} {...screen} />
         ))}

@@ -1,5 +1,5 @@
 import { isUnderWay } from '@local-chess/domain';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { findWords } from '../../constants/findWords';
 import { space } from '../../theme';
@@ -34,7 +34,10 @@ const renderRow = ({ item: { heading, event } }) =>
 
 /** Events in start order, under a heading for each day. */
 export default function EventDayList({ query, events, clubs, now, empty }) {
-  const rows = useMemo(() => withHeadings(events, now), [events, now]);
+  // A page that arrives in mid-scroll is drawn in a render that yields. The first is drawn at once.
+  const settled = useDeferredValue(events);
+  const shown = settled.length && events.length ? settled : events;
+  const rows = useMemo(() => withHeadings(shown, now), [shown, now]);
   return (
     <PagedList
       query={query}

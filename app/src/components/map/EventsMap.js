@@ -1,5 +1,5 @@
 import { distanceKm, isUnderWay } from '@local-chess/domain';
-import { memo, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TYPES } from '../../constants/chess';
 import { mapWords } from '../../constants/mapWords';
@@ -74,12 +74,16 @@ function EventsMap({ origin, pins, total, size, now, onOpen, onLocate }) {
     ];
   }, [clusters, view, size, origin, now]);
 
-  function pressMarker(marker) {
-    const outcome = clusters.tap(marker);
-    if (outcome.camera) camera.moveTo(outcome.camera);
-    else if (outcome.pins.length === 1) onOpen(outcome.pins[0]);
-    else setChoices(outcome.pins);
-  }
+  const { moveTo } = camera;
+  const pressMarker = useCallback(
+    (marker) => {
+      const outcome = clusters.tap(marker);
+      if (outcome.camera) moveTo(outcome.camera);
+      else if (outcome.pins.length === 1) onOpen(outcome.pins[0]);
+      else setChoices(outcome.pins);
+    },
+    [clusters, moveTo, onOpen],
+  );
 
   return (
     <>
@@ -98,7 +102,7 @@ function EventsMap({ origin, pins, total, size, now, onOpen, onLocate }) {
               icon="scan-outline"
               size={20}
               label={mapWords.showAll}
-              onPress={() => camera.moveTo(openingCamera(origin, pins, size))}
+              onPress={() => moveTo(openingCamera(origin, pins, size))}
             />
             <IconButton
               icon={origin.isDevice ? 'navigate' : 'navigate-outline'}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
 import AppText from '../common/AppText';
@@ -20,7 +21,7 @@ function Count({ count, variant, color }) {
 }
 
 /** `marker.kind` is cluster or venue, which can be tapped, or place or device, which cannot. */
-export default function MapMarker({ marker, onPress }) {
+function MapMarker({ marker, onPress }) {
   const { kind, label, caption, count, hasFriends, pins } = marker;
   const { colors: theme, shadows } = useTheme();
   const colors = useMapColors();
@@ -96,6 +97,8 @@ export default function MapMarker({ marker, onPress }) {
     </View>
   );
 }
+
+export default memo(MapMarker);
 
 const centered = { alignItems: 'center', justifyContent: 'center' };
 
