@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Overlays from '../components/common/Overlays';
@@ -13,7 +14,9 @@ import RootStack from './RootStack';
 
 function SignedIn() {
   const { data: me } = useMe();
-  if (!me) return null;
+  // Waiting for the saved copy lets the first screen be drawn once, with its content.
+  const isRestoring = useIsRestoring();
+  if (!me || isRestoring) return null;
   return me.onboarded ? <RootStack /> : <OnboardingScreen />;
 }
 

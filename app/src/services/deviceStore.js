@@ -10,6 +10,10 @@ export function playerStorage(userId) {
   return {
     getItem: (key) => AsyncStorage.getItem(scoped(key)),
     removeItem: (key) => AsyncStorage.removeItem(scoped(key)),
+    keysFrom: async (start) =>
+      (await AsyncStorage.getAllKeys())
+        .filter((key) => key.startsWith(scoped(start)))
+        .map((key) => key.slice(scoped('').length)),
     async setItem(key, text) {
       if (!userId || useSession.getState().userId !== userId) return;
       await AsyncStorage.setItem(scoped(key), text);

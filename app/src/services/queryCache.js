@@ -1,13 +1,7 @@
 import { DAY_MS } from '@local-chess/domain';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { notifyManager, QueryClient } from '@tanstack/react-query';
-import { removeOldestQuery } from '@tanstack/react-query-persist-client';
-import { playerStorage } from './deviceStore';
 
-const KEPT_MS = 7 * DAY_MS;
-const PAINT_WAIT_MS = 120;
-// Raise this when a persisted reply changes shape, so that older copies are dropped.
-const CACHE_VERSION = '1';
+export const KEPT_MS = 7 * DAY_MS;
 
 // By default each change to the cache gets a timer, and so a render, of its own. One tap makes several.
 const dueNotices = [];
@@ -30,28 +24,3 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always' },
     },
   });
-
-// A failed refetch keeps the last good copy, unless the server said that it is gone.
-const isKept = ({ meta, state }) =>
-  Boolean(meta?.persist) && state.data !== undefined && state.error?.status !== 404;
-
-// A save starts in the same task as the change that caused it. Writing out thousands of pins there
-// would hold back the tap's answer.
-async function serializeAfterPaint(client) {
-  await new Promise((resolve) => setTimeout(resolve, PAINT_WAIT_MS));
-  return JSON.stringify(client);
-}
-
-/** Saves the queries marked `meta: {persist: true}` on the device, for this player only. */
-export const persistOptionsFor = (userId) => ({
-  persister: createAsyncStoragePersister({
-    storage: playerStorage(userId),
-    key: 'queries',
-    throttleTime: 250,
-    serialize: serializeAfterPaint,
-    retry: removeOldestQuery,
-  }),
-  maxAge: KEPT_MS,
-  buster: CACHE_VERSION,
-  dehydrateOptions: { shouldDehydrateQuery: isKept, shouldDehydrateMutation: () => false },
-});

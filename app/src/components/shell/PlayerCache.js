@@ -1,6 +1,8 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import { createQueryClient, persistOptionsFor } from '../../services/queryCache';
+import { createQueryClient } from '../../services/queryCache';
+import { persistOptionsFor } from '../../services/savedQueries';
+import { restoreFindView } from '../../stores/findView';
 
 /** One query client for one player. Key it by `userId`, so that the next player starts empty. */
 export default function PlayerCache({ userId, children }) {
@@ -10,7 +12,11 @@ export default function PlayerCache({ userId, children }) {
   // on the device too.
   useEffect(() => () => queueMicrotask(() => client.clear()), [client]);
   return (
-    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={persistOptions}
+      onSuccess={restoreFindView}
+    >
       {children}
     </PersistQueryClientProvider>
   );

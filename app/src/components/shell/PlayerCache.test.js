@@ -1,7 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { deviceStore } from '../../services/deviceStore';
 import { useSession } from '../../stores/session';
 import PlayerCache from './PlayerCache';
 
@@ -24,7 +24,9 @@ test('what was saved survives closing the app', async () => {
   useSession.setState({ status: 'signedIn', userId: 'ann' });
   const { unmount } = launch(async () => 'Café Zugzwang');
   await waitFor(async () =>
-    expect(JSON.stringify(await deviceStore.get('queries'))).toContain('Café Zugzwang'),
+    expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(
+      'Café Zugzwang',
+    ),
   );
   unmount();
   await jest.advanceTimersByTimeAsync(1000);

@@ -15,12 +15,12 @@ import OfflineBar from '../../components/places/OfflineBar';
 import { findWords } from '../../constants/findWords';
 import { useMe } from '../../hooks/useAccount';
 import { useNearbyClubs } from '../../hooks/useClubs';
-import { useFindView } from '../../hooks/useFindView';
 import { useNearbyEvents, useNearbyPins, useNearbyRefresh } from '../../hooks/useNearbyEvents';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { hasFilters, useFilters } from '../../stores/filters';
+import { chooseFindView, useFindView } from '../../stores/findView';
 import { toast } from '../../stores/overlays';
 import { space } from '../../theme';
 
@@ -41,7 +41,7 @@ const FindResults = memo(function FindResults({ navigation, filters }) {
   const { clubs, pins, clubTotal, query: clubQuery } = useNearbyClubs(origin, filters, map.pins);
   useNearbyRefresh();
 
-  const [chosenView, setView] = useFindView();
+  const chosenView = useFindView();
   const view = useDeferredValue(chosenView);
   const [isChoosingArea, setChoosingArea] = useState(false);
   const [size, setSize] = useState(null);
@@ -74,7 +74,7 @@ const FindResults = memo(function FindResults({ navigation, filters }) {
             summary={area.isLocating ? findWords.locating : count}
             view={chosenView}
             onChangeArea={() => setChoosingArea(true)}
-            onChangeView={setView}
+            onChangeView={chooseFindView}
           />
           <FilterChips now={now} />
         </>
