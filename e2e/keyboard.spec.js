@@ -110,3 +110,23 @@ test('a newcomer finds, joins, posts and writes by keyboard alone', async ({ pag
     await expect(page.getByRole('heading', { name: 'You are hosting' })).toBeVisible();
   });
 });
+
+test('Tab never reaches a covered screen, and Back finds the list where it was', async ({
+  player,
+  open,
+}) => {
+  const host = await player();
+  for (let count = 1; count <= 4; count++) await host.postMeetup({ title: `Meetup ${count}` });
+  const page = await open(await player({ name: 'Kim' }));
+  await button(page, 'List').click();
+  const details = button(card(page, 'Meetup 3'), 'Details');
+  await details.focus();
+  await expect(details).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Enter');
+
+  // From the last control, the way to the first leads round the whole page.
+  await tabTo(button(page, 'RSVP'));
+  await press(button(page, 'Back'));
+  await expect(details).toBeFocused();
+  await expect(details).toBeInViewport({ ratio: 1 });
+});

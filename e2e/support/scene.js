@@ -55,7 +55,7 @@ export async function buildScene(server, player) {
     weeks: 2,
   });
   const full = await post(friend, 3, { title: '周末国际象棋快棋聚会 ♟️☕', capacity: 2 });
-  await stranger.post(`/events/${full.id}/rsvp`);
+  for (const guest of [stranger, asker]) await guest.post(`/events/${full.id}/rsvp`);
   await me.post(`/events/${joined.id}/rsvp`);
   await wide.put(`/events/${joined.id}/note`, { note: 'We are upstairs, past the newspapers.' });
   await wide.patch(`/events/${joined.id}`, { durationMin: 180, place: { ...place, name: 'Café' } });
