@@ -30,6 +30,7 @@ export const formWords = {
 
   what: 'What',
   titleExample: 'Thursday blitz at the café',
+  tournamentExample: 'Spring rapid open',
   descriptionExample: 'How to find your table, what to bring, who it suits',
 
   where: 'Where',

@@ -11,7 +11,7 @@ export const moderationWords = {
   },
   emptyHint: 'New items show here as they arrive.',
   targets: { user: 'Player', event: 'Event', club: 'Club', message: 'Message' },
-  open: 'Open',
+  open: 'View',
   undo: 'Undo',
   removed: 'No longer there',
   author: ({ authorName, authorStatus }) =>

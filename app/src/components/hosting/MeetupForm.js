@@ -65,7 +65,7 @@ export default function MeetupForm({ title, event, type = event?.type ?? 'meetup
           onAction={() => navigation.replace('Event', { id: draft.postedId })}
         />
       ) : null}
-      <WhatSection form={form} />
+      <WhatSection form={form} type={type} />
       <WhereSection form={form} />
       <WhenSection form={form} limits={limits} canRepeat={!event && type === 'meetup'} />
       <WhoSection form={form} limits={limits} isNew={!event} />

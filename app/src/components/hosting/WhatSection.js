@@ -5,14 +5,14 @@ import FormField from '../common/FormField';
 import Section from '../common/Section';
 import FormChoice from './FormChoice';
 
-export default function WhatSection({ form: { control } }) {
+export default function WhatSection({ form: { control }, type }) {
   return (
     <Section title={words.what} icon="create-outline">
       <FormField
         control={control}
         name="title"
         label={labels.title}
-        placeholder={words.titleExample}
+        placeholder={type === 'tournament' ? words.tournamentExample : words.titleExample}
         limit={LENGTHS.title.max}
       />
       <FormChoice
