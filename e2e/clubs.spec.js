@@ -50,6 +50,7 @@ test('a club is submitted and verified, and a player RSVPs to a session', async 
   await button(moderator, /Moderation/).click();
   await button(moderator, 'Verify').click();
   await expect(shown(moderator, 'No clubs are waiting').first()).toBeVisible();
+  await expect(shown(organiser, /^Verified$/)).toBeVisible();
 
   await visitor.goto('/');
   await button(visitor, /^Rook Club, Old Library/).click();
@@ -89,7 +90,6 @@ test('a player claims a club from the list, then posts a tournament', async ({ p
   await confirm(moderator, 'Approve');
   await expect(shown(moderator, 'No claims are waiting').first()).toBeVisible();
 
-  await page.reload();
   await button(page, 'Post tournament').click();
   await field(page, 'Title').fill('Spring Open');
   await field(page, 'Capacity').fill('200');

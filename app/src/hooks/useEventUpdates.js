@@ -27,6 +27,8 @@ function refresh(queryClient, eventId) {
 export function useEventUpdates() {
   const queryClient = useQueryClient();
   useFrame('event:changed', ({ eventId }) => refresh(queryClient, eventId));
+  // A decision on a club also lists or unlists its dates, and changes who may edit them.
+  useFrame('club:changed', () => queryClient.invalidateQueries({ queryKey: ['events'] }));
   useEffect(() => {
     syncReminders();
     return socket.onReady(() => syncReminders());

@@ -1,4 +1,4 @@
-import { focusManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { socket } from '../services/socket';
 import { ME_KEY } from './useAccount';
@@ -9,14 +9,13 @@ import { useOnline } from './useOnline';
 /** Keeps the socket open. Connect, reconnect and resume all end in the same catch-up. */
 export function useLiveConnection() {
   const queryClient = useQueryClient();
-  const isRestoring = useIsRestoring();
   const isOnline = useOnline();
 
   useEventUpdates();
   useFrame('account:changed', () => queryClient.invalidateQueries({ queryKey: ME_KEY }));
 
   useEffect(() => {
-    if (isRestoring || !isOnline) return;
+    if (!isOnline) return;
     const stopCatchUp = socket.onReady(() => queryClient.invalidateQueries());
     const stopResume = focusManager.subscribe((isFocused) => isFocused && socket.reconnect());
     socket.start();
@@ -25,5 +24,5 @@ export function useLiveConnection() {
       stopResume();
       socket.stop();
     };
-  }, [queryClient, isRestoring, isOnline]);
+  }, [queryClient, isOnline]);
 }

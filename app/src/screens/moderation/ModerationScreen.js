@@ -17,12 +17,18 @@ function Queue() {
     label: words.tabs[value],
     badge: value === 'log' ? 0 : query.data?.[value].length,
   }));
+
+  function show(next) {
+    setList(next);
+    query.refetch();
+  }
+
   return (
     <Screen
       back
       scroll
       title={words.title}
-      header={<SegmentTabs label={words.title} options={tabs} value={list} onChange={setList} />}
+      header={<SegmentTabs label={words.title} options={tabs} value={list} onChange={show} />}
     >
       <OfflineNotice />
       <QueryView query={query}>

@@ -7,6 +7,7 @@ import {
   suitsTimeControls,
 } from '@local-chess/domain';
 import { conflict, forbidden, notFound } from '../../errors.js';
+import { topics } from '../../realtime/bus.js';
 import { requireActive } from '../players/service.js';
 import * as queries from './queries.js';
 
@@ -37,7 +38,8 @@ function withIds(rules, earlier) {
 }
 
 export function createClubs(parts) {
-  const { db, transact, clock, jobs, visibility, players, places, notifications, events } = parts;
+  const { db, transact, bus, clock, jobs, visibility, players, places, notifications, events } =
+    parts;
 
   const lockClub = async (tx, id) =>
     (await queries.loadClubs(tx, (query) => queries.withId(id)(query).forNoKeyUpdate()))[0];
@@ -93,8 +95,9 @@ export function createClubs(parts) {
     await visibility.tiesChanged(tx, [row.userId]);
   }
 
-  const tell = (tx, club, userIds, change) =>
-    notifications.send(
+  const tell = (tx, club, userIds, change) => {
+    bus.send(tx, userIds.map(topics.user), { type: 'club:changed', clubId: club.id });
+    return notifications.send(
       tx,
       userIds.map((userId) => ({
         userId,
@@ -102,6 +105,7 @@ export function createClubs(parts) {
         detail: { title: club.name, clubId: club.id, change },
       })),
     );
+  };
 
   const listOf = async (viewer, narrow) =>
     (await queries.loadClubs(db, narrow)).map((club) => asClub(viewer, club));
