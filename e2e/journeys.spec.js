@@ -8,6 +8,9 @@ const MODERATOR = 'mod@example.org';
 
 test.use({ serverOptions: { env: { MODERATOR_EMAILS: MODERATOR } } });
 
+const savedOnDevice = (page, text) =>
+  expect.poll(() => page.evaluate(() => String(Object.values(localStorage)))).toContain(text);
+
 test('a newcomer in an empty city is always shown a next step', async ({ player, open }) => {
   const page = await open(await player({ cityId: TARTU }), '/new-message');
   await expect(button(page, 'Share my link')).toBeVisible();
@@ -26,6 +29,26 @@ test('a traveller is offered venues in the city on their map', async ({ player, 
   await button(page, /^Berlin, .*Germany$/).click();
   await button(page, 'Post meetup').click();
   await expect(page.getByRole('group', { name: 'Near Berlin' })).toBeVisible();
+});
+
+test('a traveller who reopens the app with no signal finds the city they looked at', async ({
+  player,
+  open,
+}) => {
+  await (await player({ cityId: TARTU })).postMeetup({ title: 'Tartu blitz' });
+  const page = await open(await player({ cityId: LONDON }));
+  await savedForOffline(page);
+  await button(page, /look somewhere else/).click();
+  await field(page, 'Search for a city').fill('Tartu');
+  await button(page, /^Tartu, .*Estonia$/).click();
+  await button(page, /^Tartu blitz/).waitFor();
+  await savedOnDevice(page, '{"pins":[{');
+  await page.context().setOffline(true);
+
+  await page.reload();
+  await button(page, /look somewhere else/).click();
+  await button(page, 'Back to Tartu').click();
+  await expect(button(page, /^Tartu blitz/)).toBeVisible();
 });
 
 test('a weekly host cannot post a copy on top of next week’s date', async ({ player, open }) => {
@@ -115,11 +138,8 @@ test('on a train with no signal, events and messages that were never opened can 
   await say(server, hana, ann, 'We are upstairs', 'See you soon');
   const page = await open(ann);
   await savedForOffline(page);
-  const saved = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(saved).toContain('Rapid night');
-  await expect.poll(saved).toContain('directions');
-  await expect.poll(saved).toContain('We are upstairs');
-  await expect.poll(saved).toContain('refusal');
+  for (const text of ['Rapid night', 'directions', 'We are upstairs', 'refusal'])
+    await savedOnDevice(page, text);
   await page.context().setOffline(true);
 
   await page.goto(`/e/${other.id}`);

@@ -1,4 +1,4 @@
-import { formatClock, formatLocal } from '../utils/eventTime';
+import { formatClock, formatLocal, formatStart } from '../utils/eventTime';
 import { counted } from './counted';
 
 function supplies({ goingCount, sets, needed }) {
@@ -69,7 +69,7 @@ export const eventWords = {
     directions: 'Directions',
     hostNote: 'Note from the host',
     moved: 'The time or place has changed',
-    movedTo: (event) => `Now ${formatLocal(event.startLocal)} at ${event.place.name}.`,
+    movedTo: (event) => `${formatStart(event)} at ${event.place.name}`,
     gone: 'No longer available',
     goneWithSeat:
       'This event is off the map, so do not travel to it. Your seat is kept in case it comes back.',

@@ -8,7 +8,7 @@ import CitySearch from '../places/CitySearch';
 
 /** Moves the search to another city or to the device, without changing the home city. */
 export default function AreaSheet({ area, onClose }) {
-  const { home, isAway, lookAt, locate } = area;
+  const { home, waysBack, lookAt, locate } = area;
 
   function chooseCity(city) {
     lookAt(city);
@@ -34,13 +34,14 @@ export default function AreaSheet({ area, onClose }) {
         hint={findWords.useLocationHint}
         onPress={chooseDevice}
       />
-      {isAway ? (
+      {waysBack.map((city) => (
         <Row
-          icon="home-outline"
-          label={findWords.backTo(home.name)}
-          onPress={() => chooseCity(home)}
+          key={city.id}
+          icon={city === home ? 'home-outline' : 'time-outline'}
+          label={findWords.backTo(city.name)}
+          onPress={() => chooseCity(city)}
         />
-      ) : null}
+      ))}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { TYPES } from '../../constants/chess';
 import { PROFILE_WORDS as words } from '../../constants/playerWords';
 import { useRelationship } from '../../hooks/useFriends';
-import { formatLocal } from '../../utils/eventTime';
+import { formatStart } from '../../utils/eventTime';
 import MessageButton from '../chat/MessageButton';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -60,7 +60,7 @@ export default function PlayerDetails({ player }) {
             icon={TYPES[event.type].icon}
             tone={event.state === 'ended' ? 'muted' : TYPES[event.type].tone}
             label={event.title}
-            hint={`${formatLocal(event.startLocal)} · ${event.place.name}`}
+            hint={`${formatStart(event)} · ${event.place.name}`}
             onPress={() => navigation.push('Event', { id: event.id })}
           />
         ))}
