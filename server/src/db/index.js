@@ -52,7 +52,7 @@ async function settle(db, name, value) {
 /** Connects, migrates, and refuses data that this release or this mode must not open. */
 export async function openDatabase(config) {
   const { commit, ...connection } = await connect(config);
-  const announcements = new WeakMap();
+  const endings = new WeakMap();
   try {
     await migrate(connection.db);
     const mode = config.standIn ? 'with --stand-in' : 'without --stand-in';
@@ -64,12 +64,15 @@ export async function openDatabase(config) {
       secret: await settle(connection.db, 'secret', randomBytes(32).toString('base64url')),
       /** Runs `work(tx)` in a transaction. It may run again, and must query only through `tx`. */
       transact: (work) =>
-        commit((tx, announced) => {
-          announcements.set(tx, announced);
+        commit((tx, ending) => {
+          endings.set(tx, ending);
           return work(tx);
         }),
       /** Tells every server process, once `tx` commits and in commit order. */
-      announce: (tx, item) => announcements.get(tx).push(item),
+      announce: (tx, item) => endings.get(tx).announced.push(item),
+      /** Sends a prepared write along with the commit, which saves a round trip. `work` never sees it. */
+      writeAtCommit: (tx, statement, ...args) =>
+        endings.get(tx).writes.push(statement.compile(tx, args)),
     };
   } catch (error) {
     await connection.close();

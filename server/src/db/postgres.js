@@ -43,19 +43,20 @@ async function inTransaction(client, work) {
       isOver ? Promise.reject(new Error('The transaction is over.')) : client.query(text, values),
     release() {},
   };
-  const announced = [];
+  const [announced, writes] = [[], []];
   try {
     const tx = queryBuilderOn({ connect: () => lent });
     const [, result] = await Promise.all([
       client.query('begin'),
-      (async () => work(tx, announced))(),
+      (async () => work(tx, { announced, writes }))(),
     ]);
     isOver = true;
-    const [, { command }] = await Promise.all([
+    const answers = await Promise.all([
+      ...writes.map(({ sql, parameters }) => client.query(sql, parameters)),
       announced.length && announce(client, announced),
       client.query('commit'),
     ]);
-    if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+    if (answers.at(-1).command !== 'COMMIT') throw new Error('The transaction was rolled back.');
     client.release();
     return result;
   } catch (error) {

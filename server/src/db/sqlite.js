@@ -76,8 +76,12 @@ export function connectSqlite(dataDir) {
   return {
     db,
     async commit(work) {
-      const announced = [];
-      const result = await db.transaction().execute((tx) => work(tx, announced));
+      const [announced, writes] = [[], []];
+      const result = await db.transaction().execute(async (tx) => {
+        const outcome = await work(tx, { announced, writes });
+        for (const write of writes) await tx.executeQuery(write);
+        return outcome;
+      });
       hear(announced);
       return result;
     },

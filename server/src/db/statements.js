@@ -42,23 +42,25 @@ export function named(text) {
 
 /**
  * For busy queries by key, where one plan suits all values: `build(db, ...slots)` runs once, not at
- * each call. Returns `(db, ...args) -> rows`.
+ * each call. Returns `(db, ...args) -> rows`, whose `compile(db, args)` gives the query unsent.
  */
 export function prepared(build) {
   const slots = Array.from({ length: build.length - 1 }, (_, at) => new Slot((args) => args[at]));
   const byDialect = new Map();
 
-  return async (db, ...args) => {
-    const executor = db.getExecutor();
-    const dialect = executor.adapter.constructor;
+  function compile(db, args) {
+    const dialect = db.getExecutor().adapter.constructor;
     if (!byDialect.has(dialect)) {
       byDialect.set(dialect, build(db, ...slots).compile());
       named(byDialect.get(dialect).sql);
     }
     const query = byDialect.get(dialect);
     const parameters = query.parameters.map((one) => (one instanceof Slot ? one.pick(args) : one));
-    return (await executor.executeQuery({ ...query, parameters })).rows;
-  };
+    return { ...query, parameters };
+  }
+
+  const run = async (db, ...args) => (await db.getExecutor().executeQuery(compile(db, args))).rows;
+  return Object.assign(run, { compile });
 }
 
 /** For an upsert: these columns take the values of the row that met a conflict. */

@@ -53,3 +53,22 @@ test('any text and any instant pass through a prepared list unchanged', async (t
   );
   await fc.assert(property, { seed: 1, numRuns: 200 });
 });
+
+test('a write sent with the commit is stored, or fails with all else and tells nobody', async (t) => {
+  const { db, bus, transact, writeAtCommit } = (await startWorld(t)).services;
+  const job = (id) => ({ id, kind: '', payload: '', runAt: Number.MAX_SAFE_INTEGER });
+  const firstHeard = new Promise((sendText) => bus.subscribe('topic', { sendText, close() {} }));
+  const write = (early, ...late) =>
+    transact(async (tx) => {
+      await insert(tx, [job(early)]);
+      for (const id of late) writeAtCommit(tx, insert, [job(id)]);
+      bus.send(tx, 'topic', early);
+    });
+
+  await assert.rejects(write('a', 'b', 'a', 'c'), /unique/i);
+  await write('d', 'e');
+
+  const stored = inOrder(await takeOut(db, [...'abcde']));
+  assert.deepEqual(stored, [job('d'), job('e')]);
+  assert.equal(await firstHeard, '"d"');
+});

@@ -23,7 +23,9 @@ const blankSide = (userId, otherId, conversationId, lastSeq) => ({
 });
 
 /** Returns `send({senderId, id, to, text})`, which gives a frame for that socket alone, or null. */
-export function createSending({ transact, bus, clock, quotas, players, notifications }) {
+export function createSending(parts) {
+  const { transact, writeAtCommit, bus, clock, quotas, players, notifications } = parts;
+
   /** All that a batch is decided on. Both players of each message are locked first, which orders their thread. */
   async function read(tx, sends, now) {
     const [viewers, grounds] = await Promise.all([
@@ -117,10 +119,8 @@ export function createSending({ transact, bus, clock, quotas, players, notificat
     for (const send of sends) answers.push(await decide(send));
     if (!rows.length) return answers;
 
-    await Promise.all([
-      queries.insertMessages(tx, rows),
-      queries.advanceThreads(tx, [...sides.values()]),
-    ]);
+    writeAtCommit(tx, queries.insertMessages, rows);
+    writeAtCommit(tx, queries.advanceThreads, [...sides.values()]);
     return answers;
   }
 
