@@ -153,9 +153,16 @@ test('a report needs a reason, survives a failed send and can block too', async 
   expect((await ann.get('/blocks')).players).toMatchObject([{ id: ben.id }]);
 });
 
-test('reporting a meetup offers to block its host', async ({ player, open }) => {
+test('reporting a meetup offers to block its host, even before its details load', async ({
+  player,
+  open,
+}) => {
   const [ann, ben] = [await player(), await player({ name: 'Ben' })];
-  const page = await open(ann, `/e/${(await ben.postMeetup()).id}`);
+  const { id } = await ben.postMeetup();
+  const page = await open(ann);
+  await page.route(`**/events/${id}`, () => {});
+  await button(page, 'List').click();
+  await button(page, 'Details').click();
   await button(page, /^Report/).click();
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await page.getByRole('switch', { name: 'Also block the host' }).click();

@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { blockPlayer, fetchBlockedPlayers, sendReport, unblockPlayer } from '../services/safety';
-import { eventKey } from './useEvent';
 
 const blockedQuery = {
   queryKey: ['players', 'blocked'],
@@ -33,13 +32,6 @@ export const useReportedText = ({ targetType, targetId }) =>
     .getQueriesData({ queryKey: ['chat', 'history'] })
     .flatMap(([, history]) => (targetType === 'message' && history?.messages) || [])
     .find(({ id }) => id === targetId)?.text;
-
-/** The player that a report is about. An event is reported from its screen, so it is cached. */
-export function useReportedPlayerId({ targetType, targetId, userId }) {
-  const queryClient = useQueryClient();
-  if (targetType === 'user') return targetId;
-  return userId ?? queryClient.getQueryData(eventKey(targetId))?.host?.id;
-}
 
 export function useReport() {
   return useMutation({ mutationFn: sendReport });

@@ -20,7 +20,12 @@ export default function EventActions({ event, actions }) {
   if (!isOpen && event.isHost) return null;
 
   const report = () =>
-    navigation.navigate('Report', { targetType: 'event', targetId: event.id, name: event.title });
+    navigation.navigate('Report', {
+      targetType: 'event',
+      targetId: event.id,
+      name: event.title,
+      userId: event.host?.id,
+    });
 
   return (
     <Card flush>

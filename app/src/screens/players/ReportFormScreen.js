@@ -16,7 +16,7 @@ import RadioRows from '../../components/players/RadioRows';
 import { BLOCK_WORDS, REPORT_REASONS, REPORT_WORDS as words } from '../../constants/safetyWords';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOnline } from '../../hooks/useOnline';
-import { useBlock, useReport, useReportedPlayerId, useReportedText } from '../../hooks/useSafety';
+import { useBlock, useReport, useReportedText } from '../../hooks/useSafety';
 import { toast } from '../../stores/overlays';
 
 // The chosen reason is sent in front of the details, and the two share one limit.
@@ -34,8 +34,8 @@ const reportForm = z
   });
 
 export default function ReportFormScreen({ route, navigation }) {
-  const { targetType, targetId, name } = route.params;
-  const blockableId = useReportedPlayerId(route.params);
+  const { targetType, targetId, name, userId } = route.params;
+  const blockableId = targetType === 'user' ? targetId : userId;
   const reportedText = useReportedText(route.params);
   const report = useReport();
   const block = useBlock();
