@@ -12,8 +12,8 @@ const NOTIFY = named(
 const DEADLOCK = '40P01';
 const RELISTEN_MS = 500;
 
-// A NOTIFY payload stops at 8,000 bytes, and a code point takes up to four.
-const PIECE = /.{1,1900}/gsu;
+// A NOTIFY payload stops at 8,000 bytes, and a code point outside ASCII takes up to four.
+const PIECE = /\p{ASCII}{1900,7900}|.{1,1900}/gsu;
 
 // Instants are stored as milliseconds, which fit a JavaScript number.
 const types = new pg.TypeOverrides();

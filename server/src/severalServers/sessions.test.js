@@ -75,6 +75,23 @@ test('a suspension and a block bite at once on the other server', async (t) => {
   assert.equal((await socket.received('account:changed')).length, 1);
 });
 
+test('a new name and a privacy setting hold at once on the other server', async (t) => {
+  const { other, players } = await startTwoServers(t);
+  const [ann, ben] = await players(2);
+  const [anns, bens] = [await ann.at(other).connect(), await ben.connect()];
+  const write = () => anns.send({ type: 'message:send', id: randomUUID(), to: ben.id, text: 'Hi' });
+  write();
+  await bens.received('push');
+
+  await ann.patch('/me', { displayName: 'Renamed' });
+  write();
+  assert.equal((await bens.received('push', 2))[1].notification.actor.displayName, 'Renamed');
+
+  await ben.patch('/me', { whoCanMessage: 'friends' });
+  write();
+  assert.equal((await anns.received('error'))[0].reason, 'friendsOnly');
+});
+
 test('a deleted player is gone from all that the other server had in memory', async (t) => {
   const { other, players } = await startTwoServers(t);
   const [host, ann] = await players(2);

@@ -9,11 +9,9 @@ const SEND = { id: 'text', senderId: 'text', to: 'text' };
 
 /**
  * For each send, all that it is decided on besides the two players: the recipient's side of the
- * thread, if there is one, and what the sender has written since the instant `since`.
+ * thread, if there is one, and how much the sender has written since the instant `since`.
  */
 export const groundsFor = prepared((tx, sends, since, now) => {
-  const ofRecent = (figure) =>
-    sql`(select ${figure} from messages where "senderId" = sends."senderId" and "sentAt" > ${since})`;
   const isViewed = sql`exists (select 1 from "threadViews" where "userId" = sends."to"
     and "conversationId" = threads."conversationId" and "expiresAt" > ${now})`;
   return tx
@@ -25,12 +23,20 @@ export const groundsFor = prepared((tx, sends, since, now) => {
     .select(['senderId', 'to', 'conversationId', 'lastSeq'])
     .select([
       sql`(select id from messages where id = sends.id)`.as('storedId'),
-      ofRecent(sql`count(*)`).as('count'),
-      ofRecent(sql`min("sentAt")`).as('firstAt'),
+      sql`(select count(*) from messages where "senderId" = sends."senderId"
+        and "sentAt" > ${since})`.as('count'),
       sql`${isSwitchedOn('newMessage', 'sends.to')} and "isMuted" is distinct from 1
         and not ${isViewed}`.as('wantsPush'),
     ]);
 });
+
+export const firstSentSince = prepared((tx, senderId, since) =>
+  tx
+    .selectFrom('messages')
+    .select(({ fn }) => fn.min('sentAt').as('firstAt'))
+    .where('senderId', '=', senderId)
+    .where('sentAt', '>', since),
+);
 
 /** Opens each side of a thread, or adds to it: `unread` is what is new, and a notice stays until the next. */
 export const advanceThreads = prepared((tx, rows) =>

@@ -28,12 +28,14 @@ export function createSending(parts) {
 
   /** All that a batch is decided on. Both players of each message are locked first, which orders their thread. */
   async function read(tx, sends, now) {
+    const since = now - QUOTAS.messages.windowMs;
     const [viewers, grounds] = await Promise.all([
       players.lock(tx, [...sends.map(({ senderId }) => senderId), ...sends.map(({ to }) => to)]),
-      queries.groundsFor(tx, sends, now - QUOTAS.messages.windowMs, now),
+      queries.groundsFor(tx, sends, since, now),
     ]);
     const storedIds = distinct(grounds.map(({ storedId }) => storedId));
     return {
+      since,
       viewers,
       known: byId(storedIds.length ? await queries.messagesById(tx, storedIds) : []),
       recent: new Map(grounds.map((row) => [row.senderId, row])),
@@ -43,7 +45,7 @@ export function createSending(parts) {
 
   /** Decides a batch in order of arrival. */
   async function store(tx, sends) {
-    const { viewers, known, recent, threads } = await read(tx, sends, clock.now());
+    const { since, viewers, known, recent, threads } = await read(tx, sends, clock.now());
     // Read again under the locks, so that a thread's times never run backwards.
     const now = clock.now();
     const sides = new Map();
@@ -101,10 +103,9 @@ export function createSending(parts) {
 
       const sent = recent.get(senderId);
       if (sent.count >= QUOTAS.messages.max) {
-        return refused(id, 'rate_limited', {
-          reason: 'messages',
-          retryAfterMs: Math.max(0, (sent.firstAt ?? now) + QUOTAS.messages.windowMs - now),
-        });
+        const [{ firstAt }] = await queries.firstSentSince(tx, senderId, since);
+        const retryAfterMs = Math.max(0, (firstAt ?? now) + QUOTAS.messages.windowMs - now);
+        return refused(id, 'rate_limited', { reason: 'messages', retryAfterMs });
       }
       const isOpen = threads.get(senderId + to).conversationId || sides.has(senderId + to);
       if (!isOpen && !(await mayOpenThread(sender, to)))

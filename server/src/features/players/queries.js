@@ -19,15 +19,30 @@ const STANDING = [
 
 const usersWith = (db, ids) => db.selectFrom('users').select(STANDING).where('id', 'in', ids);
 
+export const standingOf = prepared(usersWith);
+
 export const usersById = prepared((db, ids) =>
   usersWith(db, ids).where('displayName', 'is not', null).orderBy('searchName'),
 );
 
 /** Always in the order of ids, and before any event, so that transactions cannot deadlock. */
-export const lockUsers = prepared((tx, ids) => usersWith(tx, ids).orderBy('id').forNoKeyUpdate());
+export const lockUsers = prepared((tx, ids) =>
+  tx
+    .selectFrom('users')
+    .select(['id', 'circleRevision as revision'])
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .forNoKeyUpdate(),
+);
 
+/** The only way to change a player's standing, since viewers are kept until the revision rises. */
 export const updateUser = (tx, id, changes) =>
-  tx.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+  tx
+    .updateTable('users')
+    .set((eb) => ({ ...changes, circleRevision: eb('circleRevision', '+', 1) }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
 
 export async function searchCity(db, user, { text, skill, after, limit }) {
   const query = db

@@ -1,5 +1,6 @@
 import { cellOf, foldText } from '@local-chess/domain';
 import { byId, distinct } from '../../db/batched.js';
+import { revisionCache } from '../../db/revisionCache.js';
 import { forbidden, invalid, notFound, suspended } from '../../errors.js';
 import { NAME_CURSOR, readCursor, toPage } from '../../paging.js';
 import { topics } from '../../realtime/bus.js';
@@ -23,6 +24,12 @@ export function createPlayers({ db, bus, gazetteer, visibility, config }) {
 
   const viewer = async (user, executor = db) =>
     (await visibility.viewers(executor, [user])).get(user.id);
+
+  const lockedViewers = revisionCache({
+    load: async (tx, ids) => visibility.viewers(tx, await queries.standingOf(tx, ids)),
+    maxSize: 500_000,
+    sizeOf: ({ circle }) => 10 + circle.size,
+  });
 
   function cityColumns(cityId) {
     const city = gazetteer.cityById(cityId);
@@ -54,7 +61,7 @@ export function createPlayers({ db, bus, gazetteer, visibility, config }) {
     hold: async (tx, ids) => (await queries.lockUsers(tx, ids)).map(({ id }) => id),
 
     /** Locks players against each other's changes, and returns a viewer for each, by id. */
-    lock: async (tx, ids) => visibility.viewers(tx, await queries.lockUsers(tx, distinct(ids))),
+    lock: async (tx, ids) => lockedViewers.at(tx, await queries.lockUsers(tx, distinct(ids))),
 
     async requireVisible(viewer, id) {
       const user = byId(await find([id])).get(id);
