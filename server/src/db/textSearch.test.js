@@ -42,7 +42,8 @@ test('a search finds exactly the names that hold the text, after renames and del
       await addNames(db, [renamed]);
       await db.updateTable('users').set({ searchName: name }).execute();
       await addNames(db, others);
-      for (const wanted of [renamed, name, [...name].slice(1, 5).join(''), stray]) {
+      const parts = [[1, 5], [0, 1], [-2], [-1]].map((range) => [...name].slice(...range).join(''));
+      for (const wanted of [renamed, name, stray, [...renamed][0], ...parts]) {
         const expected = [name, ...others].filter((one) => one.includes(wanted));
         assert.deepEqual(await namesWith(db, wanted), expected.sort());
       }
@@ -63,6 +64,8 @@ test('names from before the index are found, be they few or many, and after a va
     await sql`vacuum`.execute(db);
     assert.deepEqual(await namesWith(db, 'r 2499'), ['player 2499']);
     assert.equal((await namesWith(db, 'player')).length, 2499);
+    assert.equal((await namesWith(db, '99')).length, 43);
+    assert.equal((await namesWith(db, 'p')).length, 2499);
   });
 });
 
@@ -76,9 +79,10 @@ test("no piece of a deleted name stays in SQLite's index", async (t) => {
     await migrate(db);
     await addNames(db, ['ann', 'ფარნავაზ']);
   });
-  assert.ok(holds('არ'));
+  const pieces = ['არ', Buffer.from('ა').toString('hex')];
+  assert.ok(pieces.every(holds));
   await using(config, (db) => db.deleteFrom('users').where('searchName', '!=', 'ann').execute());
-  assert.ok(!holds('არ'));
+  assert.ok(!pieces.some(holds));
 });
 
 test(
@@ -96,6 +100,7 @@ test(
         await migrate(db);
         await addNames(db, ['judit', 'boris']);
         assert.deepEqual(await namesWith(db, 'udi'), ['judit']);
+        assert.deepEqual(await namesWith(db, 'or'), ['boris']);
       });
     } finally {
       await asAdmin(`drop owned by ${role}`);

@@ -75,6 +75,15 @@ test('a pin is offered only to its author, however often they use it', async (t)
   }
 });
 
+test('two letters find a venue with no position, and from far away', async (t) => {
+  const { ann, ben } = await threeHosts(t);
+  await ann.postMeetup({ place: { name: '將棋の家', lat: 35.6595, lng: 139.7005 } });
+  for (const near of [{}, BERLIN]) {
+    assert.deepEqual(names(await venues(ann, '將棋', near)), ['將棋の家']);
+    assert.deepEqual(await venues(ben, '將棋', near), []);
+  }
+});
+
 test("another host's unshared pin is refused just as an unknown id is", async (t) => {
   const { ann, ben } = await threeHosts(t);
   const { place } = await ann.postMeetup({ place: PIN });
@@ -92,6 +101,7 @@ test('a pin becomes public once a second host pins the same spot', async (t) => 
 
   const results = await venues(cy, 'konigsflugel');
   assert.equal(results.length, 1);
+  assert.equal((await venues(cy, 'konigsflugel', {})).length, 1);
   assert.equal((await cy.tryPost({ place: { id: results[0].id } })).status, 201);
 });
 

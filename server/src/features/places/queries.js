@@ -5,6 +5,8 @@ import { venueKey } from './ranking.js';
 
 const PLACE_COLUMNS = ['id', 'name', 'address', 'lat', 'lng', 'cityName', 'timeZone'];
 const MAX_CANDIDATES = 500;
+// With no position, shared pins are sought among this many of the newest that match.
+const MAX_PINS_WORLDWIDE = 1000;
 const MIN_KM_PER_DEGREE = 111;
 
 /** Only the fields of a Place, so that a pin's author never travels with it. */
@@ -67,8 +69,17 @@ export async function findVenues(db, userId, { words, near, anyFew }) {
     .$if(Boolean(near), (query) => query.where(isAround(near, RADIUS_KM)));
   const first = (query, ...order) =>
     (anyFew ? query.limit(anyFew) : query.orderBy(...order).limit(MAX_CANDIDATES)).execute();
+  const newestPins = matches
+    .selectAll()
+    .where('source', '=', 'pin')
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_PINS_WORLDWIDE);
+  const othersPins = standingPins(near ? matches : db.selectFrom(newestPins.as('places')))
+    .where('authorId', '<>', userId)
+    .where(isShared);
   return [
-    ...(await first(standingPins(matches).where(isUsableBy(userId)), 'createdAt', 'desc')),
+    ...(await first(standingPins(matches).where('authorId', '=', userId), 'createdAt', 'desc')),
+    ...(await first(othersPins, 'createdAt', 'desc')),
     ...(await first(
       matches.select(PLACE_COLUMNS).where('source', '=', 'import'),
       near ? roughDistanceFrom(near) : sql`length(name)`,
