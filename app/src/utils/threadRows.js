@@ -42,9 +42,7 @@ export function threadRows({ messages, unsent, otherId, firstUnreadSeq }) {
       startsUnread: message.seq === firstUnreadSeq,
     })),
   ];
-  return rows.map((row, index) => {
-    const before = rows[index + 1];
-    const startsDay = !before || !isSameDay(new Date(before.sentAt), new Date(row.sentAt));
-    return { ...row, startsDay };
-  });
+  const days = rows.map(({ sentAt }) => new Date(sentAt).setHours(0, 0, 0, 0));
+  rows.forEach((row, index) => (row.startsDay = days[index] !== days[index + 1]));
+  return rows;
 }

@@ -4,6 +4,8 @@ import { chatChannel } from './channel';
 
 export const CONFIRM_WITHIN_MS = 10_000;
 
+const SENDING = { status: 'sending', reason: null };
+
 const deadlines = new Map();
 
 export const findUnsent = (id) => useOutbox.getState().unsent.find((message) => message.id === id);
@@ -26,18 +28,22 @@ function giveUp(id) {
   if (chatChannel().isReady()) chatChannel().reconnect();
 }
 
-/** Sends an unsent message, again if need be. The server keeps one message for each id. */
-export function transmit({ id, to, text }) {
+function post({ id, to, text }) {
   clearDeadline(id);
   deadlines.set(id, setTimeout(giveUp, CONFIRM_WITHIN_MS, id));
-  update(id, { status: 'sending', reason: null });
   chatChannel().send({ type: 'message:send', id, to, text });
 }
 
+/** Sends an unsent message again. The server keeps one message for each id. */
+export function transmit(message) {
+  update(message.id, SENDING);
+  post(message);
+}
+
 export function sendMessage(to, text) {
-  const message = { id: randomUUID(), to, text, sentAt: new Date().toISOString() };
+  const message = { id: randomUUID(), to, text, sentAt: new Date().toISOString(), ...SENDING };
   useOutbox.setState(({ unsent }) => ({ unsent: [...unsent, message] }));
-  transmit(message);
+  post(message);
 }
 
 /** After a reconnect: sends, in order, whatever is still waiting for its confirmation. */
