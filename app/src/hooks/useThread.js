@@ -37,7 +37,7 @@ export function keepThread(queryClient, { id, with: other, lastMessage }) {
   queryClient.prefetchQuery(historyQuery(queryClient, id, other.id));
 }
 
-export function useThreadMessages(otherId, conversationId) {
+export function useThreadMessages({ id: otherId, displayName: otherName }, conversationId) {
   const queryClient = useQueryClient();
   const query = useQuery(historyQuery(queryClient, conversationId, otherId));
   const older = useMutation({ mutationFn: () => loadOlder(queryClient, conversationId) });
@@ -55,8 +55,8 @@ export function useThreadMessages(otherId, conversationId) {
 
   const rows = useMemo(() => {
     const unsent = outbox.filter(({ to }) => to === otherId);
-    return threadRows({ messages, unsent, otherId, firstUnreadSeq });
-  }, [messages, outbox, otherId, firstUnreadSeq]);
+    return threadRows({ messages, unsent, otherId, otherName, firstUnreadSeq });
+  }, [messages, outbox, otherId, otherName, firstUnreadSeq]);
 
   return {
     query,

@@ -27,7 +27,7 @@ export const messageMoment = (sentAt, now) =>
   isSameDay(new Date(sentAt), now) ? messageClock(sentAt) : messageDay(sentAt, now);
 
 /** A thread's bubbles, newest first: the unsent ones, then the server's in the server's order. */
-export function threadRows({ messages, unsent, otherId, firstUnreadSeq }) {
+export function threadRows({ messages, unsent, otherId, otherName, firstUnreadSeq }) {
   const marks = readMarks(messages);
   const storedIds = new Set(messages.map(({ id }) => id));
   const rows = [
@@ -38,6 +38,7 @@ export function threadRows({ messages, unsent, otherId, firstUnreadSeq }) {
     ...messages.map((message) => ({
       ...message,
       isMine: message.senderId !== otherId,
+      otherName,
       status: message.seq <= marks[message.senderId] ? 'read' : 'sent',
       startsUnread: message.seq === firstUnreadSeq,
     })),

@@ -19,8 +19,8 @@ function paint(colors, { isMine, status }) {
   return { ground: colors.fill, ink: 'text', detail: 'muted' };
 }
 
-export default function Bubble({ message, otherName, onPress }) {
-  const { text, sentAt, isMine, status } = message;
+export default function Bubble({ message, onPress }) {
+  const { text, sentAt, isMine, status, otherName } = message;
   const { colors } = useTheme();
   const { ground, ink, detail } = paint(colors, message);
   const clock = messageClock(sentAt);

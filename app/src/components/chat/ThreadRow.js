@@ -75,9 +75,9 @@ function Failure({ message }) {
 }
 
 /** One message, with the dividers above it and whatever belongs under it. */
-export default function ThreadRow({ message, otherName, onSelect }) {
+export default function ThreadRow({ message, onSelect }) {
   const eventId = linkedEventId(message.text);
-  const bubble = { message, otherName, onPress: () => onSelect(message) };
+  const bubble = { message, onPress: () => onSelect(message) };
   return (
     <View style={styles.row}>
       {message.startsDay ? <DayDivider sentAt={message.sentAt} /> : null}

@@ -36,7 +36,7 @@ function ThreadFooter({ thread, rows }) {
 export default function ThreadView({ thread }) {
   const { with: other, conversation, refusal } = thread;
   const { colors } = useTheme();
-  const { query, rows, older, newestUnreadSeq } = useThreadMessages(other.id, conversation?.id);
+  const { query, rows, older, newestUnreadSeq } = useThreadMessages(other, conversation?.id);
   const isTyping = useOtherIsTyping(conversation?.id, other.id);
   useViewing(conversation?.id, newestUnreadSeq);
 

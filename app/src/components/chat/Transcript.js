@@ -19,10 +19,11 @@ const DISMISS_KEYBOARD = Platform.select({ ios: 'interactive', default: 'none' }
 const byId = ({ id }) => id;
 
 // Each new message or page makes every row afresh, though hardly any of them has changed.
-const StableRow = memo(
-  ThreadRow,
-  ({ message: before, ...restBefore }, { message: after, ...restAfter }) =>
-    shallow(before, after) && shallow(restBefore, restAfter),
+const StableCell = memo(
+  function Cell({ style, onLayout, onFocusCapture, children }) {
+    return <View {...{ style, onLayout, onFocusCapture }}>{children}</View>;
+  },
+  (before, after) => shallow(before.item, after.item),
 );
 
 function OlderMessages({ older }) {
@@ -44,8 +45,8 @@ export default function Transcript({ rows, other, older }) {
   const [isAway, setAway] = useState(false);
   const [selected, setSelected] = useState(null);
   const renderRow = useCallback(
-    ({ item }) => <StableRow message={item} otherName={other.displayName} onSelect={setSelected} />,
-    [other.displayName],
+    ({ item }) => <ThreadRow message={item} onSelect={setSelected} />,
+    [],
   );
 
   return (
@@ -57,6 +58,7 @@ export default function Transcript({ rows, other, older }) {
         data={rows}
         keyExtractor={byId}
         renderItem={renderRow}
+        CellRendererComponent={StableCell}
         initialNumToRender={14}
         windowSize={5}
         maintainVisibleContentPosition={HOLD_POSITION}
