@@ -37,11 +37,10 @@ export function keepThread(queryClient, { id, with: other, lastMessage }) {
   queryClient.prefetchQuery(historyQuery(queryClient, id, other.id));
 }
 
-export function useThreadMessages({ id: otherId, displayName: otherName }, conversationId) {
+export function useThreadMessages(otherId, conversationId) {
   const queryClient = useQueryClient();
   const query = useQuery(historyQuery(queryClient, conversationId, otherId));
   const older = useMutation({ mutationFn: () => loadOlder(queryClient, conversationId) });
-  const outbox = useOutbox((state) => state.unsent);
   const messages = query.data?.messages ?? NONE;
   const unread = useMemo(() => unreadFrom(messages, otherId), [messages, otherId]);
 
@@ -50,17 +49,10 @@ export function useThreadMessages({ id: otherId, displayName: otherName }, conve
   const isPlaced = firstUnreadSeq !== undefined;
   if (!isPlaced && query.data && !query.isFetching) setFirstUnreadSeq(unread.at(-1)?.seq ?? null);
 
-  // A message whose confirmation was lost turns up in the history.
-  useEffect(() => forgetUnsent(messages), [messages, outbox]);
-
-  const rows = useMemo(() => {
-    const unsent = outbox.filter(({ to }) => to === otherId);
-    return threadRows({ messages, unsent, otherId, otherName, firstUnreadSeq });
-  }, [messages, outbox, otherId, otherName, firstUnreadSeq]);
-
   return {
     query,
-    rows,
+    messages,
+    firstUnreadSeq,
     newestUnreadSeq: isPlaced ? unread[0]?.seq : undefined,
     older: {
       isLoading: older.isPending,
@@ -68,6 +60,21 @@ export function useThreadMessages({ id: otherId, displayName: otherName }, conve
       load: () => query.data?.olderCursor && !older.isPending && older.mutate(),
     },
   };
+}
+
+/** A history together with what is unsent. Apart from it, so that a send redraws only the rows. */
+export function useThreadRows(
+  { id: otherId, displayName: otherName },
+  { messages, firstUnreadSeq },
+) {
+  const outbox = useOutbox((state) => state.unsent);
+  // A message whose confirmation was lost turns up in the history.
+  useEffect(() => forgetUnsent(messages), [messages, outbox]);
+
+  return useMemo(() => {
+    const unsent = outbox.filter(({ to }) => to === otherId);
+    return threadRows({ messages, unsent, otherId, otherName, firstUnreadSeq });
+  }, [messages, outbox, otherId, otherName, firstUnreadSeq]);
 }
 
 export function useMute({ with: other, conversation }) {

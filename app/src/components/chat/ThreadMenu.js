@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { messagePrivacyWords, threadWords as words } from '../../constants/chatWords';
 import { BLOCK_WORDS, REPORT_WORDS } from '../../constants/safetyWords';
 import { useAskToBlock } from '../../hooks/useAskToBlock';
@@ -10,7 +10,7 @@ import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import Sheet from '../common/Sheet';
 
-function ThreadMenu({ thread }) {
+export default function ThreadMenu({ thread }) {
   const { with: other, conversation, refusal } = thread;
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
@@ -69,5 +69,3 @@ function ThreadMenu({ thread }) {
     </>
   );
 }
-
-export default memo(ThreadMenu);

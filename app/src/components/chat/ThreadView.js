@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { threadWords as words } from '../../constants/chatWords';
-import { useThreadMessages } from '../../hooks/useThread';
+import { useThreadMessages, useThreadRows } from '../../hooks/useThread';
 import { useOtherIsTyping, useViewing } from '../../hooks/useThreadPresence';
 import { useOutbox } from '../../stores/outbox';
 import { space, useTheme } from '../../theme';
@@ -16,48 +16,55 @@ import StrangerPrompt from './StrangerPrompt';
 import ThreadMenu from './ThreadMenu';
 import Transcript from './Transcript';
 
-function ThreadFooter({ thread, rows }) {
+function ThreadFooter({ thread, messages }) {
   const { with: other, conversation, refusal } = thread;
   const [isReplying, setReplying] = useState(false);
   const hasDraft = useOutbox((state) => other.id in state.drafts);
   // Whoever has begun to write keeps the composer, even if they then clear it.
   const [hasBegun, setBegun] = useState(false);
   if (hasDraft && !hasBegun) setBegun(true);
+  const hasUnsent = useOutbox((state) => state.unsent.some(({ to }) => to === other.id));
   const isUnanswered =
-    rows.length > 0 && !conversation?.hasWritten && !rows.some(({ isMine }) => isMine);
+    messages.length > 0 &&
+    !conversation?.hasWritten &&
+    !hasUnsent &&
+    messages.every(({ senderId }) => senderId === other.id);
 
   if (refusal) return <RefusalNotice thread={thread} />;
   if (isUnanswered && !other.isFriend && !isReplying && !hasBegun) {
-    return <StrangerPrompt stranger={other} message={rows[0]} onReply={() => setReplying(true)} />;
+    return (
+      <StrangerPrompt stranger={other} message={messages[0]} onReply={() => setReplying(true)} />
+    );
   }
   return <Composer to={other.id} conversationId={conversation?.id} autoFocus={isReplying} />;
 }
 
-export default function ThreadView({ thread }) {
-  const { with: other, conversation, refusal } = thread;
-  const { colors } = useTheme();
-  const { query, rows, older, newestUnreadSeq } = useThreadMessages(other, conversation?.id);
-  const isTyping = useOtherIsTyping(conversation?.id, other.id);
-  useViewing(conversation?.id, newestUnreadSeq);
+function ThreadBody({ thread: { with: other, conversation, refusal }, history }) {
+  const rows = useThreadRows(other, history);
+  if (rows.length) return <Transcript rows={rows} other={other} older={history.older} />;
+  if (conversation) return <QueryView query={history.query}>{() => null}</QueryView>;
+  if (refusal) return null;
+  const title = words.empty(other.displayName);
+  return <StatusView icon="chatbubbles-outline" title={title} hint={words.emptyHint} />;
+}
 
-  function body() {
-    if (rows.length) return <Transcript rows={rows} other={other} older={older} />;
-    if (conversation) return <QueryView query={query}>{() => null}</QueryView>;
-    if (refusal) return null;
-    const title = words.empty(other.displayName);
-    return <StatusView icon="chatbubbles-outline" title={title} hint={words.emptyHint} />;
-  }
+export default function ThreadView({ thread }) {
+  const { with: other, conversation } = thread;
+  const { colors } = useTheme();
+  const history = useThreadMessages(other.id, conversation?.id);
+  const isTyping = useOtherIsTyping(conversation?.id, other.id);
+  useViewing(conversation?.id, history.newestUnreadSeq);
 
   return (
     <Screen
       back
       title={other.displayName}
       actions={<ThreadMenu thread={thread} />}
-      header={<OfflineBar updatedAt={query.dataUpdatedAt} />}
-      footer={<ThreadFooter thread={thread} rows={rows} />}
+      header={<OfflineBar updatedAt={history.query.dataUpdatedAt} />}
+      footer={<ThreadFooter thread={thread} messages={history.messages} />}
       contentStyle={{ backgroundColor: colors.card }}
     >
-      {body()}
+      <ThreadBody thread={thread} history={history} />
       {/* Always there, so that the messages do not move when it fills. */}
       <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.typing}>
         {isTyping ? words.typing(other.displayName) : ' '}
