@@ -40,8 +40,8 @@ const ON_POSTGRES = [
 
 // A venue search with no position reads in these orders, and so can stop early on a common word.
 const ORDERS = [
-  `create index places_by_age on places (source, "createdAt")`,
-  `create index places_by_name_length on places (source, length(name))`,
+  `create index places_by_age on places ("createdAt") where source = 'pin'`,
+  `create index places_by_name_length on places (length(name)) where source = 'import'`,
 ];
 
 export async function up(db) {

@@ -71,7 +71,7 @@ export async function findVenues(db, userId, { words, near, anyFew }) {
     (anyFew ? query.limit(anyFew) : query.orderBy(...order).limit(MAX_CANDIDATES)).execute();
   const newestPins = matches
     .selectAll()
-    .where('source', '=', 'pin')
+    .where('source', '=', sql.lit('pin'))
     .orderBy('createdAt', 'desc')
     .limit(MAX_PINS_WORLDWIDE);
   const othersPins = standingPins(near ? matches : db.selectFrom(newestPins.as('places')))
@@ -81,7 +81,7 @@ export async function findVenues(db, userId, { words, near, anyFew }) {
     ...(await first(standingPins(matches).where('authorId', '=', userId), 'createdAt', 'desc')),
     ...(await first(othersPins, 'createdAt', 'desc')),
     ...(await first(
-      matches.select(PLACE_COLUMNS).where('source', '=', 'import'),
+      matches.select(PLACE_COLUMNS).where('source', '=', sql.lit('import')),
       near ? roughDistanceFrom(near) : sql`length(name)`,
     )),
   ];
