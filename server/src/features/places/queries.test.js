@@ -7,10 +7,11 @@ import { findVenues } from './queries.js';
 
 /** The index through which SQLite would read places, for each query of a search. */
 async function indexesOf(db, wanted) {
-  const nodes = [];
+  // A subquery passes through a plugin too, but has no result.
+  const [built, nodes] = [new Map(), []];
   const recording = db.withPlugin({
-    transformQuery: ({ node }) => nodes.push(node) && node,
-    transformResult: ({ result }) => result,
+    transformQuery: ({ queryId, node }) => built.set(queryId, node) && node,
+    transformResult: ({ queryId, result }) => nodes.push(built.get(queryId)) && result,
   });
   await findVenues(recording, 'ann', wanted);
   const plans = nodes.map(async (node) => {
