@@ -183,9 +183,11 @@ test('a failing refresh keeps the sign-in, and a refused one ends it', async ({ 
   await Promise.all([page.waitForEvent('requestfailed'), page.reload()]);
   await expect(mapTab(page)).toBeVisible();
 
+  // An open app would try again by itself, and show the notice before the reload.
+  await page.goto('about:blank');
   await page.unroute('/auth/refresh');
   await page.context().clearCookies();
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('You were signed out.')).toBeVisible();
 });
 

@@ -22,7 +22,7 @@ test('a refused message stays in place, and Retry sends it once', async ({ playe
   expect((await ben.get('/conversations')).unread).toBe(1);
 });
 
-test('a screen that crashes offers a way back', async ({ player, open }) => {
+test('a screen that crashes offers a way back', async ({ player, open, faults }) => {
   const ann = await player();
   const event = await ann.postMeetup();
   const page = await open(ann, '/', { serviceWorkers: 'block' });
@@ -30,6 +30,9 @@ test('a screen that crashes offers a way back', async ({ player, open }) => {
     route.fulfill({ json: { ...event, place: null } }),
   );
   await page.goto(`/e/${event.id}`);
+  await expect(button(page, 'Start again')).toBeVisible();
+  // React reports each render that it retries, when this crash falls in one that yields.
+  expect(faults.splice(0).filter((fault) => !fault.includes('React error #520'))).toEqual([]);
   await button(page, 'Start again').click();
   await expect(tab(page, 'Map')).toBeVisible();
 });
