@@ -4,7 +4,6 @@ import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { DAY_MS, SOCKET_CLOSE } from '@local-chess/domain';
-import { recordTables } from '../../db/schema.js';
 import { BERLIN_CAFE, startWorld } from '../../testing/world.js';
 
 // Everything the leaving player writes holds this word.
@@ -78,9 +77,12 @@ test('once their last date has passed, no table and no file holds a trace of the
   assert.doesNotMatch(JSON.stringify((await ann.get('/me/events?list=past')).body), traces);
 
   const { db } = world.services;
-  const tables = await recordTables(db);
+  // SQLite cannot scan a bigram index itself, only the tables that store it.
+  const tables = (await db.introspection.getTables()).filter(
+    ({ name }) => !name.endsWith('_bigrams'),
+  );
   assert.ok(tables.length > 20);
-  for (const name of tables)
+  for (const { name } of tables)
     assert.doesNotMatch(
       JSON.stringify(await db.selectFrom(name).selectAll().execute()),
       traces,
